@@ -1,0 +1,48 @@
+"""Creates and drops databases on the PostgreSQL server that a URL names."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+
+def replace_database_name(database_url: str, database_name: str) -> str:
+    url = make_url(database_url).set(drivername="postgresql", database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
+def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(
+        replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5
+    )
+
+
+def create_database_if_missing(database_url: str) -> None:
+    database_name = make_url(database_url).database or ""
+    with connect_to_maintenance_database(database_url) as connection:
+        query = "SELECT 1 FROM pg_database WHERE datname = %s"
+        if connection.execute(query, [database_name]).fetchone() is None:
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+@contextmanager
+def create_temporary_database(database_url: str, name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, empty database on the server of `database_url`, then drop it."""
+    database_name = f"{name_prefix}_{uuid4().hex[:12]}"
+    temporary_url = replace_database_name(database_url, database_name)
+    create_database_if_missing(temporary_url)
+    try:
+        yield temporary_url
+    finally:
+        with connect_to_maintenance_database(database_url) as connection:
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [database_name],
+            )
+            # WITH (FORCE) fails for a non-superuser while autovacuum is in the database.
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))

@@ -1,0 +1,46 @@
+"""Assembles the application from its settings and external services."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.orm import sessionmaker
+
+from wattleway.api import create_api
+from wattleway.auth.protocols import MailSender, PlatformTokenVerifier
+from wattleway.auth.purge import start_purge_scheduler
+from wattleway.core.body_limit import BodyLimitMiddleware
+from wattleway.core.database import create_database_engine
+from wattleway.core.error_handlers import add_error_handlers
+from wattleway.core.settings import Settings
+
+
+def create_app(
+    settings: Settings,
+    mail_sender: MailSender,
+    platform_token_verifier: PlatformTokenVerifier,
+    routing_service: object,
+) -> FastAPI:
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+
+    @asynccontextmanager
+    async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        scheduler = start_purge_scheduler(engine)
+        yield
+        scheduler.shutdown()
+        engine.dispose()
+
+    app = create_api(lifespan=manage_resources)
+    app.state.settings = settings
+    app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
+    app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.mail_sender = mail_sender
+    app.state.platform_token_verifier = platform_token_verifier
+    app.state.routing_service = routing_service
+
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    add_error_handlers(app)
+    return app
