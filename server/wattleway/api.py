@@ -9,11 +9,13 @@ from wattleway.core.errors import describe_errors
 from wattleway.core.health import router as health_router
 from wattleway.profiles.router import router as profiles_router
 from wattleway.rides.router import router as rides_router
+from wattleway.routing.router import router as routing_router
 from wattleway.stats.router import router as stats_router
 
 public_router = APIRouter()
 public_router.include_router(health_router)
 public_router.include_router(auth_router)
+public_router.include_router(routing_router)
 public_router.include_router(stats_router)
 
 signed_in_router = APIRouter(

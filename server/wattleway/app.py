@@ -14,14 +14,17 @@ from wattleway.auth.purge import start_purge_scheduler
 from wattleway.core.body_limit import BodyLimitMiddleware
 from wattleway.core.database import create_database_engine
 from wattleway.core.error_handlers import add_error_handlers
+from wattleway.core.logs import AccessLogMiddleware
 from wattleway.core.settings import Settings
+from wattleway.routing.protocols import RoutingService
+from wattleway.routing.search_queue import SearchQueue
 
 
 def create_app(
     settings: Settings,
     mail_sender: MailSender,
     platform_token_verifier: PlatformTokenVerifier,
-    routing_service: object,
+    routing_service: RoutingService,
 ) -> FastAPI:
     engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
 
@@ -38,9 +41,10 @@ def create_app(
     app.state.session_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.mail_sender = mail_sender
     app.state.platform_token_verifier = platform_token_verifier
-    app.state.routing_service = routing_service
+    app.state.route_search_queue = SearchQueue(routing_service)
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(AccessLogMiddleware)
     add_error_handlers(app)
     return app

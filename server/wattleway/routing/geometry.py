@@ -1,0 +1,32 @@
+"""Distances and bearings between `[longitude, latitude]` points, on a locally flat Earth."""
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+FloatArray = NDArray[np.float64]
+IndexArray = NDArray[np.integer]
+BoolArray = NDArray[np.bool_]
+
+METERS_PER_DEGREE = 111_195.0
+
+
+def measure_offsets(starts: ArrayLike, ends: ArrayLike) -> tuple[FloatArray, FloatArray]:
+    """Return the metres east and north from each start to its end."""
+    starts, ends = np.asarray(starts), np.asarray(ends)
+    offsets = (ends - starts) * METERS_PER_DEGREE
+    mean_latitudes = np.radians(starts[..., 1] + ends[..., 1]) / 2
+    return offsets[..., 0] * np.cos(mean_latitudes), offsets[..., 1]
+
+
+def measure_distances(starts: ArrayLike, ends: ArrayLike) -> FloatArray:
+    return np.hypot(*measure_offsets(starts, ends))
+
+
+def measure_bearings(starts: ArrayLike, ends: ArrayLike) -> FloatArray:
+    """Return degrees clockwise from north, from -180 to 180."""
+    return np.degrees(np.arctan2(*measure_offsets(starts, ends)))
+
+
+def measure_cumulative_distances(line: FloatArray) -> FloatArray:
+    """Return the distance along `line` to each of its points."""
+    return np.concatenate(([0.0], np.cumsum(measure_distances(line[:-1], line[1:]))))
