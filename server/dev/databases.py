@@ -29,6 +29,15 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(statement.format(sql.Identifier(database_name)))
 
 
+def terminate_connections(connection: psycopg.Connection, database_name: str) -> None:
+    """Close the current role's connections to `database_name`."""
+    connection.execute(
+        "SELECT pg_terminate_backend(pid, timeout => 5000) FROM pg_stat_activity"
+        " WHERE datname = %s AND usename = current_user",
+        [database_name],
+    )
+
+
 @contextmanager
 def create_temporary_database(database_url: str, name_prefix: str) -> Iterator[str]:
     """Yield the URL of a new, empty database on the server of `database_url`, then drop it."""
@@ -39,10 +48,6 @@ def create_temporary_database(database_url: str, name_prefix: str) -> Iterator[s
         yield temporary_url
     finally:
         with connect_to_maintenance_database(database_url) as connection:
-            connection.execute(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-                " WHERE datname = %s AND usename = current_user",
-                [database_name],
-            )
             # WITH (FORCE) fails for a non-superuser while autovacuum is in the database.
+            terminate_connections(connection, database_name)
             connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
