@@ -1,7 +1,10 @@
-"""Keeps sign-in codes in memory instead of sending them."""
+"""Logs sign-in codes and keeps them in memory, instead of sending them."""
 
+import logging
 from collections import deque
 from dataclasses import dataclass
+
+logger = logging.getLogger("wattleway.fake_mail")
 
 MAX_MESSAGE_COUNT = 10_000
 
@@ -18,6 +21,7 @@ class FakeMailSender:
 
     def send_sign_in_code(self, email: str, code: str) -> None:
         self.messages.append(SentMessage(email, code))
+        logger.info("Sign-in code: %s", code)
 
     def find_latest_message(self, email: str = "") -> SentMessage | None:
         """Return the latest message to `email`, or to any address if `email` is empty."""
