@@ -2,7 +2,12 @@
 
 # ruff: noqa: F401
 import wattleway.auth.models
+import wattleway.badges.models
+import wattleway.content.models
 import wattleway.core.rate_limits
+import wattleway.images.models
+import wattleway.learning.models
+import wattleway.places.models
 import wattleway.profiles.models
 import wattleway.rides.models
 import wattleway.stats.models

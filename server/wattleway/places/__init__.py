@@ -1,0 +1,1 @@
+"""Place search: the index in PostgreSQL, its sources and `GET /places`."""

@@ -1,0 +1,1 @@
+"""The steps of a place search, in the order that `service.py` calls them."""

@@ -1,0 +1,1 @@
+"""Turns the bundled localities and an OpenStreetMap extract into rows of the index."""
