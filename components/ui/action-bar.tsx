@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/use-theme";
+
+/** The bar at the foot of a screen without tabs. It keeps its buttons above the home indicator. */
+export function ActionBar({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.md) },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/use-theme";
+
+import { AppText } from "./app-text";
+import { Figure, type FigureProps } from "./figure";
+
+export interface Metric extends Pick<FigureProps, "value" | "unit"> {
+  label: string;
+}
+
+interface MetricRowProps {
+  metrics: readonly Metric[];
+}
+
+/** Labelled figures in centred columns. Columns wrap when large text does not fit. */
+export function MetricRow({ metrics }: MetricRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {metrics.map(({ label, value, unit }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={[label, value, unit].join(" ").trim()}
+          style={styles.column}
+        >
+          <AppText variant="label" color="muted" align="center">
+            {label}
+          </AppText>
+          <Figure value={value} unit={unit} align="center" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACING.sm,
+    overflow: "hidden",
+  },
+  column: {
+    flexGrow: 1,
+    minWidth: "33%",
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.xxs,
+    // The negative margin moves the first column's border outside the row, where it is clipped.
+    marginLeft: -1,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
+}));

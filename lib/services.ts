@@ -1,0 +1,66 @@
+import type { CreateAxiosDefaults } from "axios";
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(
+    keys: readonly string[],
+  ): Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** The keychain. Every method can reject while the device is locked. */
+export type SecureStore = Pick<
+  KeyValueStore,
+  "getItem" | "setItem" | "removeItem"
+>;
+
+/** Private files. Each `path` is relative; writes create parent directories and never leave a partial file. */
+export interface FileStore {
+  readText(path: string): Promise<string | null>;
+  write(path: string, content: string | Uint8Array): Promise<void>;
+  /** Returns a URI that an image view can load, or null if `path` does not exist. */
+  getUri(path: string): Promise<string | null>;
+  removeFile(path: string): Promise<void>;
+  removeDirectory(path: string): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface ConnectivityService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface LifecycleService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Clock {
+  /** Returns the device time in milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}
+
+export type HapticKind = "tap" | "success" | "warning";
+
+export interface HapticsService {
+  playFeedback(kind: HapticKind): void;
+}
+
+/** Everything that the app's logic needs from the device. An entry point passes it in. */
+export interface DeviceServices {
+  appVersion: string;
+  clock: Clock;
+  connectivity: ConnectivityService;
+  createUuid(): string;
+  fileStore: FileStore;
+  haptics: HapticsService;
+  http: Pick<CreateAxiosDefaults, "baseURL" | "adapter">;
+  keyValueStore: KeyValueStore;
+  lifecycle: LifecycleService;
+  secureStore: SecureStore;
+}

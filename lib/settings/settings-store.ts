@@ -1,0 +1,29 @@
+import type { KeyValueStore } from "@/lib/services";
+import {
+  createPersistedStore,
+  type PersistedStore,
+} from "@/lib/storage/persisted-store";
+import { getDevicePath } from "@/lib/storage/storage-paths";
+
+export type Appearance = "system" | "light" | "dark";
+
+/** Preferences of the device. They apply to guests too and are never synced. */
+export interface Settings {
+  appearance: Appearance;
+  isVoiceEnabled: boolean;
+}
+
+export type SettingsStore = PersistedStore<Settings>;
+
+export function createSettingsStore(
+  keyValueStore: KeyValueStore,
+): SettingsStore {
+  return createPersistedStore<Settings>(
+    keyValueStore,
+    getDevicePath("settings"),
+    {
+      appearance: "system",
+      isVoiceEnabled: true,
+    },
+  );
+}

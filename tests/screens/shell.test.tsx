@@ -1,0 +1,26 @@
+import { expect, it } from "@jest/globals";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { renderApp } from "../support/render-app";
+
+it("opens on the Routes tab", async () => {
+  await renderApp();
+
+  expect(screen.getByRole("tab", { name: "Routes" })).toBeSelected();
+});
+
+it("switches screens when a tab is pressed", async () => {
+  await renderApp();
+
+  fireEvent.press(screen.getByRole("tab", { name: "Learn" }));
+
+  expect(await screen.findByRole("heading", { name: "Learn" })).toBeVisible();
+});
+
+it("offers a way back from an unknown link", async () => {
+  await renderApp({ url: "/no-such-screen" });
+
+  fireEvent.press(screen.getByRole("button", { name: "Go to Routes" }));
+
+  expect(await screen.findByRole("tab", { name: "Routes" })).toBeSelected();
+});
