@@ -1,0 +1,20 @@
+import { createRoot } from "react-dom/client";
+
+import { DeviceControls } from "./device-controls";
+import { FRAMED_MIN_WINDOW_WIDTH } from "./preview-window-frame";
+import { ServerControls } from "./server-controls";
+
+/** Renders the controls beside the phone, in a React root of their own. */
+export function mountPreviewControls(): void {
+  const container = document.getElementById("controls");
+  if (!container) throw new Error("index.html has no element with id=controls");
+
+  container.showPopover();
+  createRoot(container).render(
+    <details open={window.innerWidth >= FRAMED_MIN_WINDOW_WIDTH}>
+      <summary>Preview controls</summary>
+      <ServerControls />
+      <DeviceControls />
+    </details>,
+  );
+}
