@@ -7,7 +7,8 @@ import numpy as np
 
 from wattleway.core.geo import Coordinate
 from wattleway.core.schemas import LineString
-from wattleway.routing.geometry import FloatArray, measure_bearings, measure_distances
+from wattleway.routing.arrays import FloatArray
+from wattleway.routing.geometry import measure_bearings, measure_distances
 from wattleway.routing.schemas import (
     ABILITY_BY_LABEL,
     ElevationPoint,

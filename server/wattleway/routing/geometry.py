@@ -1,11 +1,9 @@
 """Distances and bearings between `[longitude, latitude]` points, on a locally flat Earth."""
 
 import numpy as np
-from numpy.typing import ArrayLike, NDArray
+from numpy.typing import ArrayLike
 
-FloatArray = NDArray[np.float64]
-IndexArray = NDArray[np.integer]
-BoolArray = NDArray[np.bool_]
+from wattleway.routing.arrays import FloatArray
 
 METERS_PER_DEGREE = 111_195.0
 
@@ -30,3 +28,14 @@ def measure_bearings(starts: ArrayLike, ends: ArrayLike) -> FloatArray:
 def measure_cumulative_distances(line: FloatArray) -> FloatArray:
     """Return the distance along `line` to each of its points."""
     return np.concatenate(([0.0], np.cumsum(measure_distances(line[:-1], line[1:]))))
+
+
+def subtract_bearings(after: ArrayLike, before: ArrayLike) -> FloatArray:
+    """Return the turn angle in degrees, from -180 to 180. A right turn is positive."""
+    return np.asarray((np.subtract(after, before) + 180.0) % 360 - 180)
+
+
+def interpolate_points(line: FloatArray, distances_m: FloatArray, at_m: ArrayLike) -> FloatArray:
+    """Return the points at distances `at_m` along a line with cumulative `distances_m`."""
+    at_m = np.asarray(at_m)
+    return np.stack([np.interp(at_m, distances_m, axis) for axis in line.T], axis=-1)

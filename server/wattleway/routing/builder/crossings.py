@@ -1,0 +1,41 @@
+"""Rates how hard it is to cross the busy road at each node."""
+
+import numpy as np
+from scipy.spatial import KDTree
+
+from wattleway.routing.builder.extract import TaggedNodes
+from wattleway.routing.builder.topology import Topology
+from wattleway.routing.network import EdgeFlag, RoadClass, has_flag
+
+# Signals are mapped at the stop lines, up to this far from the junction that they control.
+CONTROL_RADIUS_M = 28.0
+HEAVY_TRAFFIC_FACTOR = 1.6
+# A divided road is crossed at two nodes, with a refuge between them.
+ONEWAY_FACTOR = 0.6
+
+
+def rate_crossings(topology: Topology, tagged_nodes: TaggedNodes) -> None:
+    """Set `has_signals`, `busy_arm_count` and `crossing_difficulty` on every node."""
+    nodes, edges = topology.nodes, topology.edges
+    nodes["has_signals"] = topology.create_node_mask(tagged_nodes.signals)
+
+    is_busy = (edges["road_class"] == RoadClass.BUSY) & topology.has_traffic
+    is_oneway = topology.has_traffic != topology.has_traffic[edges["reverse_edge"]]
+    is_reverse_busy = is_busy[edges["reverse_edge"]]
+    # A road with a cycle track is left out, or riding the track would count as crossing the road.
+    has_track = edges["road_class"] == RoadClass.CYCLEWAY
+    is_busy_arm = (is_busy | is_reverse_busy) & ~has_track & ~has_track[edges["reverse_edge"]]
+    arms = edges[is_busy_arm]
+    difficulties = np.where(has_flag(arms, EdgeFlag.HEAVY_TRAFFIC), HEAVY_TRAFFIC_FACTOR, 1.0)
+    difficulties[is_oneway[is_busy_arm]] *= ONEWAY_FACTOR
+    nodes["busy_arm_count"] = np.bincount(arms["end_node"], minlength=len(nodes))
+    np.maximum.at(nodes["crossing_difficulty"], arms["end_node"], difficulties)
+
+    is_on_busy_road = nodes["busy_arm_count"] > 0
+    # A zebra crossing on a side street does not stop the traffic on the busy road.
+    has_zebra_crossing = topology.create_node_mask(tagged_nodes.zebra_crossings) & is_on_busy_road
+    points = topology.project(topology.node_coordinates)
+    controls = KDTree(points[nodes["has_signals"] | has_zebra_crossing])
+    distances_m, _ = controls.query(points[is_on_busy_road])
+    controlled_nodes = np.flatnonzero(is_on_busy_road)[distances_m <= CONTROL_RADIUS_M]
+    nodes["crossing_difficulty"][controlled_nodes] = 0

@@ -1,0 +1,47 @@
+"""Selects the routes to show, and labels them."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from wattleway.routing.arrays import IndexArray
+from wattleway.routing.route import Route
+from wattleway.routing.schemas import RouteLabel
+
+MAX_OVERLAP = 0.9
+
+
+def label_routes(candidates: Sequence[Route]) -> dict[RouteLabel, Route]:
+    """Return up to three distinct routes, each shorter and more stressful than the one before."""
+    easy = min(candidates, key=lambda route: (route.stress, route.turn_count, route.distance_m))
+    shorter_routes = [route for route in candidates if _is_shorter_and_distinct(route, easy)]
+    if not shorter_routes:
+        return {RouteLabel.EASY: easy}
+
+    direct = min(shorter_routes, key=lambda route: route.distance_m)
+    compromises = [
+        route
+        for route in shorter_routes
+        if route.stress <= direct.stress and _is_shorter_and_distinct(direct, route)
+    ]
+    if not compromises:
+        return {RouteLabel.EASY: easy, RouteLabel.DIRECT: direct}
+
+    balanced = min(compromises, key=lambda route: route.stress)
+    return {RouteLabel.EASY: easy, RouteLabel.BALANCED: balanced, RouteLabel.DIRECT: direct}
+
+
+def measure_overlap(first: Route, second: Route) -> float:
+    """Return the shared length divided by the length of the shorter route."""
+    shorter, longer = sorted((first, second), key=lambda route: route.distance_m)
+    is_shared = np.isin(_list_undirected_edges(shorter), _list_undirected_edges(longer))
+    return float(shorter.edge_lengths_m[is_shared].sum() / shorter.distance_m)
+
+
+def _is_shorter_and_distinct(route: Route, other: Route) -> bool:
+    is_shorter = round(route.distance_m) < round(other.distance_m)
+    return is_shorter and measure_overlap(route, other) <= MAX_OVERLAP
+
+
+def _list_undirected_edges(route: Route) -> IndexArray:
+    return np.asarray(np.minimum(route.edge_indices, route.edges["reverse_edge"]))

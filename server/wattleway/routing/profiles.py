@@ -1,0 +1,47 @@
+"""The three cost profiles. A cost is in metres of flat cycleway."""
+
+from typing import NamedTuple
+
+# The stress of crossing, or turning right across, a two-way busy road with nothing to stop traffic.
+CROSSING_STRESS = 700.0
+
+
+class CostProfile(NamedTuple):
+    # The position of the profile's costs in the road network's arrays.
+    array_index: int
+    traffic_weight: float
+    obstacle_weight: float
+    steepness_weight: float
+    cost_per_ascent_m: float
+    turn_cost: float
+    signal_cost: float
+
+
+EASY_PROFILE = CostProfile(
+    array_index=0,
+    traffic_weight=1.0,
+    obstacle_weight=1.0,
+    steepness_weight=1.0,
+    cost_per_ascent_m=10.0,
+    turn_cost=140.0,
+    signal_cost=10.0,
+)
+BALANCED_PROFILE = CostProfile(
+    array_index=1,
+    traffic_weight=0.15,
+    obstacle_weight=0.7,
+    steepness_weight=0.3,
+    cost_per_ascent_m=5.0,
+    turn_cost=70.0,
+    signal_cost=10.0,
+)
+DIRECT_PROFILE = CostProfile(
+    array_index=2,
+    traffic_weight=0.025,
+    obstacle_weight=0.6,
+    steepness_weight=0.1,
+    cost_per_ascent_m=2.0,
+    turn_cost=35.0,
+    signal_cost=5.0,
+)
+COST_PROFILES = (EASY_PROFILE, BALANCED_PROFILE, DIRECT_PROFILE)
