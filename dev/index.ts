@@ -7,6 +7,7 @@ import { FakeBooleanSource } from "./fakes/fake-boolean-source";
 import { FakeHaptics } from "./fakes/fake-haptics";
 import { browserFileStore } from "./preview/browser-file-store";
 import { BrowserKeyValueStore } from "./preview/browser-key-value-store";
+import { PreviewMapView } from "./preview/map/preview-map-view";
 import { mountPreviewControls } from "./preview/preview-controls";
 import {
   API_URL,
@@ -26,7 +27,7 @@ registerApp({
   keyValueStore: new BrowserKeyValueStore("storage/"),
   lifecycle: new FakeBooleanSource(),
   secureStore: new BrowserKeyValueStore("keychain/"),
-  MapView: () => null,
+  MapView: PreviewMapView,
   WindowFrame: PreviewWindowFrame,
 });
 

@@ -3,12 +3,14 @@ import type { Bounds, LatLon } from "@/lib/geo/coordinates";
 
 export interface MapLine {
   id: string;
+  /** A map compares `points` by identity, and skips a line that has not changed. */
   points: readonly LatLon[];
   color: string;
   width: number;
   onPress?: () => void;
 }
 
+/** A map shows at most one marker of each kind. */
 export interface MapMarker {
   kind: "position" | "start" | "destination";
   point: LatLon;
@@ -32,9 +34,24 @@ export interface MapPadding {
   bottom: number;
 }
 
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+export interface MarkerArtworkProps {
+  kind: MapMarker["kind"];
+  /** Direction of a `position` marker's arrow, clockwise from the top of the screen. Without it, the marker is a dot. */
+  rotationDegrees?: number;
+}
+
 /** The props of every map implementation. A map fills its parent. */
 export interface MapViewProps {
   theme: Theme;
+  /** The size of the parent, or null before its first layout. */
+  size: MapSize | null;
+  /** Draws a marker. The map puts the centre of the view on the marker's point. */
+  MarkerArtwork: React.ComponentType<MarkerArtworkProps>;
   /** Drawn in order, first at the bottom. A casing is a wider line before the line that it outlines. */
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
@@ -46,3 +63,5 @@ export interface MapViewProps {
   /** Called when a gesture moves the map, and never for a change of `camera`. */
   onPan?: () => void;
 }
+
+export type SizedMapViewProps = MapViewProps & { size: MapSize };
