@@ -27,7 +27,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
     op.create_index("ix_places_importance", "places", ["importance"])
-    op.create_index("ix_places_lat_lon", "places", ["lat", "lon"])
+    op.create_index(
+        "ix_places_position", "places", [sa.text("point(lon, lat)")], postgresql_using="gist"
+    )
     op.create_index("ix_places_lexemes", "places", ["lexemes"], postgresql_using="gin")
     op.create_index("ix_places_search_names", "places", ["search_names"], postgresql_using="gin")
     op.create_table(

@@ -22,7 +22,7 @@ def replace_place_index(session: Session, extract_path: Path) -> int:
 
 def _build_records(extract_path: Path) -> list[PlaceRecord]:
     features = read_nsw_features(extract_path)
-    gazetteer = Gazetteer(features.points_and_areas, features.suburb_boundaries)
+    gazetteer = Gazetteer(features.points_and_areas)
     records = build_streets(features, gazetteer) + build_destinations(features)
     gazetteer.assign_localities(records)
     return gazetteer.localities + records

@@ -1,11 +1,11 @@
-from sqlalchemy import Index, Text
+from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wattleway.core.database import Base
 
 # Marks the lexemes that say where a place is, as opposed to what it is called.
-LOCALITY_LEXEME_PREFIX = "@"
+LOCATION_LEXEME_PREFIX = "@"
 
 
 class Place(Base):
@@ -15,7 +15,7 @@ class Place(Base):
     __table_args__ = (
         Index(None, "lexemes", postgresql_using="gin"),
         Index(None, "search_names", postgresql_using="gin"),
-        Index(None, "lat", "lon"),
+        Index("ix_places_position", text("point(lon, lat)"), postgresql_using="gist"),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -30,7 +30,7 @@ class Place(Base):
     search_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # Space-separated words for the category, such as "cafe coffee".
     keywords: Mapped[str]
-    # The words of search_names and keywords, and of the localities around the place.
+    # The words of search_names and keywords, and of the street and localities of the place.
     lexemes: Mapped[str] = mapped_column(TSVECTOR)
     # A street's addresses: {house number: [lat, lon]}.
     addresses: Mapped[dict[str, list[float]]] = mapped_column(JSONB)

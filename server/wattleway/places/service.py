@@ -11,6 +11,9 @@ from wattleway.places.search.interstate import is_interstate_query
 from wattleway.places.search.ranking import score_candidate, select_suggestions
 from wattleway.places.text import split_words
 
+# Without a match this good, places that explain only a part of the query compete too.
+MAX_GOOD_MATCH_COST = 0.8
+
 
 def search_places(
     session: Session, *, query: str, near: Coordinate | None
@@ -30,8 +33,8 @@ def search_places(
     ]
     if is_interstate_query(words, results):
         raise OutsideNswError
-    if not results:
-        results = [
+    if all(result.match_cost > MAX_GOOD_MATCH_COST for result in results):
+        results += [
             score_candidate(candidate, interpretation)
             for interpretation in interpretations
             for candidate in find_partial_matches(session, interpretation, near)

@@ -10,7 +10,7 @@ from typing import Any, NamedTuple
 from sqlalchemy import delete, text
 from sqlalchemy.orm import Session
 
-from wattleway.places.models import LOCALITY_LEXEME_PREFIX, Place, PlaceWord
+from wattleway.places.models import LOCATION_LEXEME_PREFIX, Place, PlaceWord
 from wattleway.places.schemas import PlaceKind
 from wattleway.places.sources.records import PlaceRecord
 from wattleway.places.text import normalize_name
@@ -18,7 +18,7 @@ from wattleway.places.text import normalize_name
 ID_BYTE_COUNT = 8
 GIN_INDEX_NAMES = ("ix_places_lexemes", "ix_places_search_names", "ix_place_words_word")
 
-_normalize_locality_name = cache(normalize_name)
+_normalize_location_name = cache(normalize_name)
 
 
 class _PlaceRow(NamedTuple):
@@ -43,14 +43,16 @@ def replace_places(session: Session, records: Iterable[PlaceRecord]) -> int:
     place_counts = Counter(
         word
         for row in rows
-        for word in set(row.lexemes.replace(LOCALITY_LEXEME_PREFIX, "").split())
+        for word in set(row.lexemes.replace(LOCATION_LEXEME_PREFIX, "").split())
     )
     # EXCLUSIVE blocks a concurrent build and allows reads, which TRUNCATE would block.
     session.execute(text("LOCK TABLE places, place_words IN EXCLUSIVE MODE"))
     session.execute(delete(Place))
     session.execute(delete(PlaceWord))
     _copy_rows(session, Place.__tablename__, _PlaceRow._fields, rows)
-    _copy_rows(session, PlaceWord.__tablename__, ("word", "place_count"), place_counts.items())
+    _copy_rows(
+        session, PlaceWord.__tablename__, ("word", "place_count"), sorted(place_counts.items())
+    )
     for index_name in GIN_INDEX_NAMES:
         session.execute(text(f"SELECT gin_clean_pending_list('{index_name}')"))
     session.execute(text("ANALYZE places, place_words"))
@@ -60,16 +62,18 @@ def replace_places(session: Session, records: Iterable[PlaceRecord]) -> int:
 
 def _create_row(record: PlaceRecord) -> _PlaceRow:
     search_names = _list_search_names(record)
-    locality_names = filter(None, [record.suburb, record.city, *record.nearby_localities])
-    locality_lexemes = [
-        LOCALITY_LEXEME_PREFIX + word
-        for name in locality_names
-        for word in _normalize_locality_name(name).split()
+    location_names = filter(
+        None, [record.street, record.suburb, record.city, *record.nearby_localities]
+    )
+    location_lexemes = [
+        LOCATION_LEXEME_PREFIX + word
+        for name in location_names
+        for word in _normalize_location_name(name).split()
     ]
     identity = f"{record.kind} {record.name} {record.lat} {record.lon}"
     return _PlaceRow(
         id=hashlib.blake2b(identity.encode(), digest_size=ID_BYTE_COUNT).hexdigest(),
-        name=record.name,
+        name=" ".join(record.name.split()),
         kind=record.kind.value,
         suburb=record.suburb,
         lat=record.lat,
@@ -77,7 +81,7 @@ def _create_row(record: PlaceRecord) -> _PlaceRow:
         importance=record.importance,
         search_names=search_names,
         keywords=record.keywords,
-        lexemes=" ".join([*search_names, record.keywords, *locality_lexemes]),
+        lexemes=" ".join([*search_names, record.keywords, *location_lexemes]),
         addresses=json.dumps(record.addresses),
     )
 
@@ -89,7 +93,7 @@ def _list_search_names(record: PlaceRecord) -> list[str]:
         names.append(normalize_name(record.name.replace("-", "")))
     if record.kind is not PlaceKind.STREET:
         # Locals leave out the city: "Opera House", "Olympic Park".
-        city = _normalize_locality_name(record.city or record.suburb or "")
+        city = _normalize_location_name(record.city or record.suburb or "")
         if " " in (local_name := name.removeprefix(f"{city} ")):
             names.append(local_name)
     return list(dict.fromkeys(filter(None, names)))

@@ -1,34 +1,34 @@
 """Fetches the places that could match a query. `ranking.py` then scores each of them."""
 
-import math
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, and_, cast, func, null, or_, select
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
-from sqlalchemy.sql.expression import case
 
 from wattleway.core.geo import Coordinate
-from wattleway.places.models import LOCALITY_LEXEME_PREFIX, Place
-from wattleway.places.schemas import PlaceKind
+from wattleway.places.models import LOCATION_LEXEME_PREFIX
 from wattleway.places.search.interpretations import Interpretation, Term
 from wattleway.places.text import list_phrases
 
 MAX_FULL_MATCH_TERM_COUNT = 10
-MAX_SCANNED_ROW_COUNT = 2500
-MAX_CANDIDATE_COUNT = 100
-MIN_STATEWIDE_IMPORTANCE = 0.55
-LOCAL_RADIUS_DEGREES = 0.02
+# A term that matches more places, such as "street" or "s", is too slow to look up in the index.
+MAX_SELECTIVE_PLACE_COUNT = 7000
+LAST_CODE_POINT = "\U0010ffff"
 
 DISTANCE_WEIGHT = 0.1
-DISTANCE_SCALE_DEGREES = 0.02
 # Without the rider's position, places in Sydney, where most riders are, get a slight preference.
 DEFAULT_ORIGIN = Coordinate(-33.87, 151.21)
 DEFAULT_ORIGIN_DISTANCE_WEIGHT = 0.03
 
-# Estimates of the text match, which decide only which rows become candidates.
-WHOLE_NAME_BONUS = 0.3
-NAME_PREFIX_BONUS = 0.2
+FIXED_PARAMETERS = {
+    "candidate_count": 80,
+    "nearest_place_count": 2000,
+    "min_statewide_importance": 0.55,
+    "distance_scale_degrees": 0.02,
+    # Estimates of the text match, which decide only which rows become candidates.
+    "whole_name_bonus": 0.3,
+    "name_prefix_bonus": 0.2,
+}
 
 
 class Candidate(NamedTuple):
@@ -44,110 +44,119 @@ class Candidate(NamedTuple):
     addresses: dict[str, list[float]] | None
     # Importance less the cost of distance.
     prior_score: float
-    scanned_row_count: int
+
+
+def _select_best(rows_sql: str) -> TextClause:
+    return text(f"""
+        SELECT id, name, kind, suburb, lat, lon, search_names, keywords,
+            tsvector_to_array(lexemes), CASE WHEN :is_address THEN addresses END, prior_score
+        FROM ({rows_sql}) AS matches, LATERAL (
+            SELECT importance - :distance_weight * ln(
+                1 + (point((lon - :lon) * cosd(:lat), lat) <-> point(0, :lat))
+                    / :distance_scale_degrees
+            ) AS prior_score
+        ) AS scores
+        WHERE kind = 'street' OR NOT :is_address
+        ORDER BY prior_score
+            + :whole_name_bonus * CAST(search_names && :phrases AS int)
+            + :name_prefix_bonus * CAST(starts_with(search_names[1], :first_word) AS int) DESC, id
+        LIMIT :candidate_count
+    """)
+
+
+# ts_match_vq is the function behind @@. Unlike the operator, it never uses the index.
+SELECTIVE_SEARCH = _select_best("""
+    SELECT * FROM places
+    WHERE lexemes @@ CAST(:index_query AS tsquery) AND ts_match_vq(lexemes, CAST(:query AS tsquery))
+""")
+# With no selective term, only an important, a nearby or a fully named place can rank well.
+BROAD_SEARCH = _select_best("""
+    SELECT * FROM (
+        SELECT * FROM places
+        WHERE importance >= :min_statewide_importance OR search_names && :phrases
+        UNION ALL
+        (SELECT * FROM places ORDER BY point(lon, lat) <-> point(:lon, :lat)
+            LIMIT :nearest_place_count)
+    ) AS shortlist
+    WHERE ts_match_vq(lexemes, CAST(:query AS tsquery))
+""")
+# One matching word is evidence enough only for a locality.
+PARTIAL_SEARCH = _select_best("""
+    SELECT * FROM places
+    WHERE search_names && :phrases
+        AND (kind IN ('suburb', 'town') OR search_names && :multiword_phrases)
+""")
+PLACE_COUNT = text("""
+    SELECT sum(place_count) FROM place_words
+    WHERE word = ANY(:words) OR word BETWEEN :range_start AND :range_end
+""")
 
 
 def find_full_matches(
     session: Session, interpretation: Interpretation, near: Coordinate | None
 ) -> list[Candidate]:
     """Find places that match every term, and at least one term by name or keyword."""
-    if len(interpretation.terms) > MAX_FULL_MATCH_TERM_COUNT:
+    terms = interpretation.terms
+    if len(terms) > MAX_FULL_MATCH_TERM_COUNT:
         return []
-    is_match = Place.lexemes.bool_op("@@")(cast(_format_tsquery(interpretation), TSQUERY))
-    candidates = _fetch_candidates(session, is_match, interpretation, near, MAX_SCANNED_ROW_COUNT)
-    if not candidates or candidates[0].scanned_row_count < MAX_SCANNED_ROW_COUNT:
-        return candidates
-
-    # A query such as "s" matches half the index. Only these rows can rank among its best.
-    origin = near or DEFAULT_ORIGIN
-    is_contender = or_(
-        Place.importance >= MIN_STATEWIDE_IMPORTANCE,
-        _build_whole_name_condition(interpretation),
-        and_(
-            Place.lat.between(origin.lat - LOCAL_RADIUS_DEGREES, origin.lat + LOCAL_RADIUS_DEGREES),
-            Place.lon.between(origin.lon - LOCAL_RADIUS_DEGREES, origin.lon + LOCAL_RADIUS_DEGREES),
-        ),
-    )
-    return candidates + _fetch_candidates(session, is_match & is_contender, interpretation, near)
+    place_counts = [_count_places(session, term) for term in terms]
+    if not all(place_counts):
+        return []
+    name_clauses = [_format_clause(term, "", term.is_prefix) for term in terms]
+    clauses = name_clauses
+    if len(terms) > 1:
+        clauses = [
+            f"({name_clause} | {_format_clause(term, LOCATION_LEXEME_PREFIX, term.is_last)})"
+            for term, name_clause in zip(terms, name_clauses, strict=True)
+        ]
+    selective_clauses = [
+        clause
+        for clause, place_count in zip(clauses, place_counts, strict=True)
+        if place_count <= MAX_SELECTIVE_PLACE_COUNT
+    ]
+    parameters = _build_parameters(interpretation, near) | {
+        "query": " & ".join([*clauses, f"({' | '.join(name_clauses)})"]),
+        "index_query": " & ".join(selective_clauses),
+    }
+    statement = SELECTIVE_SEARCH if selective_clauses else BROAD_SEARCH
+    return [Candidate(*row) for row in session.execute(statement, parameters)]
 
 
 def find_partial_matches(
     session: Session, interpretation: Interpretation, near: Coordinate | None
 ) -> list[Candidate]:
     """Find places whose whole name is a part of the query."""
-    condition = _build_whole_name_condition(interpretation)
-    return _fetch_candidates(session, condition, interpretation, near)
+    parameters = _build_parameters(interpretation, near)
+    return [Candidate(*row) for row in session.execute(PARTIAL_SEARCH, parameters)]
 
 
-def _fetch_candidates(
-    session: Session,
-    condition: ColumnElement[bool],
-    interpretation: Interpretation,
-    near: Coordinate | None,
-    max_scanned_row_count: int | None = None,
-) -> list[Candidate]:
-    if interpretation.house_number:
-        condition &= Place.kind == PlaceKind.STREET
-    matches = (
-        select(
-            Place,
-            _build_prior_score(near).label("prior_score"),
-            _build_match_estimate(interpretation).label("match_estimate"),
-        )
-        .where(condition)
-        .limit(max_scanned_row_count)
-        .subquery()
-    )
-    statement = (
-        select(
-            *matches.c["id", "name", "kind", "suburb", "lat", "lon", "search_names", "keywords"],
-            func.tsvector_to_array(matches.c.lexemes),
-            matches.c.addresses if interpretation.house_number else null(),
-            matches.c.prior_score,
-            func.count().over(),
-        )
-        .order_by((matches.c.prior_score + matches.c.match_estimate).desc(), matches.c.id)
-        .limit(MAX_CANDIDATE_COUNT)
-    )
-    return [Candidate(*row) for row in session.execute(statement)]
+def _count_places(session: Session, term: Term) -> int:
+    """Return an upper bound on the number of places that `term` matches."""
+    parameters = {
+        "words": list(term.word_costs),
+        "range_start": term.text,
+        "range_end": term.text + LAST_CODE_POINT if term.is_prefix else term.text,
+    }
+    return session.scalar(PLACE_COUNT, parameters) or 0
 
 
-def _build_prior_score(near: Coordinate | None) -> ColumnElement[float]:
-    origin = near or DEFAULT_ORIGIN
-    weight = DISTANCE_WEIGHT if near else DEFAULT_ORIGIN_DISTANCE_WEIGHT
-    north = Place.lat - origin.lat
-    east = (Place.lon - origin.lon) * math.cos(math.radians(origin.lat))
-    distance_degrees = func.sqrt(north * north + east * east)
-    return Place.importance - weight * func.ln(1 + distance_degrees / DISTANCE_SCALE_DEGREES)
+def _build_parameters(interpretation: Interpretation, near: Coordinate | None) -> dict[str, object]:
+    words = [term.text for term in interpretation.terms]
+    phrases = list_phrases(words)
+    return {
+        **FIXED_PARAMETERS,
+        **(near or DEFAULT_ORIGIN)._asdict(),
+        "distance_weight": DISTANCE_WEIGHT if near else DEFAULT_ORIGIN_DISTANCE_WEIGHT,
+        "is_address": interpretation.house_number is not None,
+        "first_word": words[0],
+        "phrases": phrases,
+        "multiword_phrases": [phrase for phrase in phrases if " " in phrase],
+    }
 
 
-def _build_match_estimate(interpretation: Interpretation) -> ColumnElement[Any]:
-    has_prefix = Place.search_names[1].startswith(interpretation.terms[0].text)
-    has_whole_name = _build_whole_name_condition(interpretation)
-    prefix_bonus = case((has_prefix, NAME_PREFIX_BONUS), else_=0.0)
-    return prefix_bonus + case((has_whole_name, WHOLE_NAME_BONUS), else_=0.0)
-
-
-def _build_whole_name_condition(interpretation: Interpretation) -> ColumnElement[bool]:
-    phrases = list_phrases([term.text for term in interpretation.terms])
-    return Place.search_names.bool_op("&&")(phrases)
-
-
-def _format_tsquery(interpretation: Interpretation) -> str:
-    """Words are alphanumeric (see `split_words`), so none of them can hold tsquery syntax."""
-    terms = interpretation.terms
-    clauses = [" | ".join(_format_alternatives(term, "", term.is_prefix) for term in terms)]
-    if len(terms) > 1:
-        clauses += [
-            f"{_format_alternatives(term, '', term.is_prefix)}"
-            f" | {_format_alternatives(term, LOCALITY_LEXEME_PREFIX, term.is_last)}"
-            for term in terms
-        ]
-    return " & ".join(f"({clause})" for clause in clauses)
-
-
-def _format_alternatives(term: Term, lexeme_prefix: str, is_prefix: bool) -> str:
+def _format_clause(term: Term, lexeme_prefix: str, is_prefix: bool) -> str:
+    """Return a tsquery. Words are alphanumeric (see `split_words`), so they need no escaping."""
     alternatives = [f"'{lexeme_prefix}{word}'" for word in term.word_costs]
     if is_prefix:
         alternatives.append(f"'{lexeme_prefix}{term.text}':*")
-    return " | ".join(alternatives)
+    return f"({' | '.join(alternatives)})"

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Collection
 
+MAX_NEIGHBOUR_NUMBER_DIFFERENCE = 40
+
 _DIGITS = re.compile(r"[0-9]+")
 
 
@@ -13,6 +15,18 @@ def find_house_number(typed_number: str, mapped_numbers: Collection[str]) -> str
     number = _parse_range(typed_number).start
     same_lot_numbers = [mapped for mapped in mapped_numbers if number in _parse_range(mapped)]
     return min(same_lot_numbers, key=lambda mapped: (len(mapped), mapped), default=None)
+
+
+def find_neighbouring_number(typed_number: str, mapped_numbers: Collection[str]) -> str | None:
+    """Return the closest number on the same side of the street, if it is a few doors away."""
+    number = _parse_range(typed_number).start
+    differences = {mapped: abs(_parse_range(mapped).start - number) for mapped in mapped_numbers}
+    neighbours = [
+        mapped
+        for mapped, difference in differences.items()
+        if difference % 2 == 0 and difference <= MAX_NEIGHBOUR_NUMBER_DIFFERENCE
+    ]
+    return min(neighbours, key=lambda mapped: differences[mapped], default=None)
 
 
 def _parse_range(house_number: str) -> range:

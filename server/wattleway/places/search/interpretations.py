@@ -23,7 +23,7 @@ IGNORED_SUFFIX_COST = 0.2
 AMBIGUOUS_WORDS = {"st": ["saint", "street"], "saint": ["street"], "pt": ["port"]}
 
 _HOUSE_NUMBER = re.compile(r"[0-9]{1,5}[a-z]?")
-_OPTIONAL_SUFFIX = re.compile(r"nsw?|aus|australia|cbd|[0-9]{1,4}")
+_OPTIONAL_SUFFIX = re.compile(r"n|nsw?|aus|australia|cbd|[0-9]{1,4}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -96,16 +96,17 @@ def _create_terms(words: Sequence[str], corrections: Mapping[str, Mapping[str, i
             correction: TYPO_COST + EDIT_COST * edit_count
             for correction, edit_count in corrections.get(word, {}).items()
         }
-        word_costs |= dict.fromkeys(_list_variants(word), VARIANT_COST)
-        word_costs[full_word] = 0
         is_last = index == len(words) - 1
+        word_costs |= dict.fromkeys(_list_variants(word, is_last), VARIANT_COST)
+        word_costs[full_word] = 0
         is_prefix = is_last or len(word) >= MIN_INNER_PREFIX_LENGTH
         terms.append(Term(word, word_costs, is_prefix, is_last))
     return terms
 
 
-def _list_variants(word: str) -> list[str]:
-    if word in AMBIGUOUS_WORDS:
+def _list_variants(word: str, is_last: bool) -> list[str]:
+    """Return the other meanings of an abbreviation, or the word with its final "s" toggled."""
+    if word in AMBIGUOUS_WORDS and not is_last:
         return AMBIGUOUS_WORDS[word]
     if len(word) <= MIN_INNER_PREFIX_LENGTH:
         return []

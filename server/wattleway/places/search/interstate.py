@@ -11,19 +11,21 @@ from wattleway.places.search.ranking import Result
 from wattleway.places.text import list_phrases, normalize_name
 
 MIN_CITY_POPULATION = 10_000
-STATE_NAMES = {
-    "ACT": "australian capital territory",
-    "NT": "northern territory",
-    "QLD": "queensland",
-    "SA": "south australia",
-    "TAS": "tasmania",
-    "VIC": "victoria",
-    "WA": "western australia",
+# What people write after a locality to say which state it is in.
+STATE_QUALIFIERS = {
+    "ACT": ("act", "australian capital territory", "canberra"),
+    "NT": ("nt", "northern territory", "darwin"),
+    "QLD": ("qld", "queensland", "brisbane"),
+    "SA": ("sa", "south australia", "adelaide"),
+    "TAS": ("tas", "tasmania", "hobart"),
+    "VIC": ("vic", "victoria", "melbourne"),
+    "WA": ("wa", "western australia", "perth"),
 }
 
 
 class _Names(NamedTuple):
     nsw_localities: set[str]
+    interstate_localities: set[str]
     interstate_cities: set[str]
     # Each interstate locality followed by its state: "richmond vic", "richmond victoria".
     qualified_localities: set[str]
@@ -33,6 +35,8 @@ def is_interstate_query(words: Sequence[str], full_matches: Sequence[Result]) ->
     """Return whether `words` name an interstate city or state, and nothing in NSW."""
     names = _load_names()
     if _ends_with_any(words, names.qualified_localities):
+        return True
+    if not full_matches and normalize_name(" ".join(words)) in names.interstate_localities:
         return True
     phrases = set(list_phrases(words))
     cities = phrases & names.interstate_cities
@@ -63,13 +67,14 @@ def _load_names() -> _Names:
     nsw_names = {normalize_name(locality.name) for locality in list_nsw_localities()}
     # "Warwick" is a city in Queensland, but here it is more often the start of "Warwick Farm".
     nsw_first_words = {name.split()[0] for name in nsw_names}
-    names = _Names(nsw_names, set(), set())
+    names = _Names(nsw_names, set(), set(), set())
     for locality in list_australian_localities():
         if locality.state == NSW:
             continue
         name = normalize_name(locality.name)
-        names.qualified_localities.add(f"{name} {locality.state.lower()}")
-        names.qualified_localities.add(f"{name} {STATE_NAMES[locality.state]}")
+        names.interstate_localities.add(name)
+        for qualifier in STATE_QUALIFIERS[locality.state]:
+            names.qualified_localities.add(f"{name} {qualifier}")
         is_city = locality.population >= MIN_CITY_POPULATION and not locality.is_suburb
         if is_city and name not in nsw_first_words:
             names.interstate_cities.add(name)

@@ -1,26 +1,26 @@
 """Measures how well a query's terms describe one place. A perfect match costs 0."""
 
 from collections.abc import Iterable, Sequence
-from itertools import pairwise
 from typing import NamedTuple
 
-from wattleway.places.models import LOCALITY_LEXEME_PREFIX
+from wattleway.places.models import LOCATION_LEXEME_PREFIX
 from wattleway.places.search.candidates import Candidate
 from wattleway.places.search.interpretations import Term
 from wattleway.places.text import normalize_name
 
 # For each term that is not in the name.
 KEYWORD_COST = 0.05
-SUBURB_COST = 0.08
-NEARBY_LOCALITY_COST = 0.3
+NEARBY_LOCALITY_COST = 0.35
 UNMATCHED_TERM_COST = 0.6
+# For each word of the suburb, so that "Hamilton" means Hamilton before Hamilton South.
+SUBURB_WORD_COST = 0.04
 
 ALTERNATIVE_NAME_COST = 0.06
 INCOMPLETE_NAME_COST = 0.2
 OMITTED_WORD_COST = 0.04
 OMITTED_FIRST_WORD_COST = 0.15
-WORD_ORDER_COST = 0.12
-CATEGORY_COST = 0.15
+WORD_ORDER_COST = 0.15
+CATEGORY_COST = 0.22
 
 
 class Match(NamedTuple):
@@ -49,11 +49,12 @@ def _list_context_costs(
     contexts = [(KEYWORD_COST, keywords)]
     if len(terms) > 1:
         locality_words = [
-            lexeme.removeprefix(LOCALITY_LEXEME_PREFIX)
+            lexeme.removeprefix(LOCATION_LEXEME_PREFIX)
             for lexeme in candidate.lexemes
-            if lexeme.startswith(LOCALITY_LEXEME_PREFIX)
+            if lexeme.startswith(LOCATION_LEXEME_PREFIX)
         ]
-        contexts.append((SUBURB_COST, normalize_name(candidate.suburb or "").split()))
+        suburb_words = normalize_name(candidate.suburb or "").split()
+        contexts.append((SUBURB_WORD_COST * len(suburb_words), suburb_words))
         contexts.append((NEARBY_LOCALITY_COST, locality_words))
     return [
         min(
@@ -86,11 +87,12 @@ def _match_name(
         if word_index == term_index == leading_word_count:
             leading_word_count += 1
 
-    if omitted_word_count := len(words) - len(matched_indices):
+    # As sets, so that "Wagga" is the whole of "Wagga Wagga".
+    if omitted_word_count := len(set(words) - {words[index] for index in matched_indices}):
         cost += INCOMPLETE_NAME_COST + OMITTED_WORD_COST * omitted_word_count
     if 0 not in matched_indices:
         cost += OMITTED_FIRST_WORD_COST
-    if any(later != earlier + 1 for earlier, later in pairwise(matched_indices)):
+    if matched_indices != sorted(matched_indices):
         cost += WORD_ORDER_COST
     return Match(cost, leading_word_count)
 

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from wattleway.places.schemas import PlaceKind, PlaceSuggestion
 from wattleway.places.search.candidates import Candidate
-from wattleway.places.search.house_numbers import find_house_number
+from wattleway.places.search.house_numbers import find_house_number, find_neighbouring_number
 from wattleway.places.search.interpretations import Interpretation
 from wattleway.places.search.matching import match_candidate
 
@@ -32,8 +32,9 @@ def score_candidate(candidate: Candidate, interpretation: Interpretation) -> Res
     """Score `candidate`. A street that has the typed house number becomes that address."""
     match = match_candidate(interpretation.terms, candidate)
     match_cost = interpretation.cost + match.cost
-    if address := _find_address(candidate, interpretation.house_number):
-        return Result(address, match_cost - MAPPED_ADDRESS_BONUS, match.leading_word_count)
+    candidate = _apply_house_number(candidate, interpretation.house_number)
+    if candidate.kind == PlaceKind.ADDRESS:
+        match_cost -= MAPPED_ADDRESS_BONUS
     return Result(candidate, match_cost, match.leading_word_count)
 
 
@@ -56,17 +57,15 @@ def select_suggestions(results: Sequence[Result]) -> list[PlaceSuggestion]:
     ]
 
 
-def _find_address(street: Candidate, typed_number: str | None) -> Candidate | None:
+def _apply_house_number(street: Candidate, typed_number: str | None) -> Candidate:
+    """Return the address, else the street positioned near that number, else `street` itself."""
     if not typed_number or not street.addresses:
-        return None
-    house_number = find_house_number(typed_number, street.addresses)
-    if house_number is None:
-        return None
-    lat, lon = street.addresses[house_number]
-    return street._replace(
-        id=f"{street.id}-{house_number}",
-        name=f"{house_number} {street.name}",
-        kind=PlaceKind.ADDRESS,
-        lat=lat,
-        lon=lon,
-    )
+        return street
+    if number := find_house_number(typed_number, street.addresses):
+        place = street._replace(name=f"{number} {street.name}", kind=PlaceKind.ADDRESS)
+    elif number := find_neighbouring_number(typed_number, street.addresses):
+        place = street
+    else:
+        return street
+    lat, lon = street.addresses[number]
+    return place._replace(id=f"{street.id}-{number}", lat=lat, lon=lon)

@@ -10,7 +10,8 @@ from wattleway.places.models import PlaceWord
 from wattleway.places.text import ABBREVIATIONS
 
 MIN_CORRECTED_LENGTH = 4
-MIN_TWO_EDIT_LENGTH = 7
+# A word may have one edit for each of these lengths that it reaches.
+EDIT_LENGTH_THRESHOLDS = (MIN_CORRECTED_LENGTH, 7, 11)
 # A rarer word may be a typo even though the index has it: "Manley" is a street, "Manly" a suburb.
 MIN_COMMON_WORD_PLACE_COUNT = 30
 MAX_CORRECTED_WORD_COUNT = 3
@@ -40,6 +41,7 @@ def find_respacings(session: Session, words: Sequence[str]) -> list[list[str]]:
     splits = [
         (index, 1, [word[:offset], word[offset:]])
         for index, word in enumerate(words)
+        if not word.isdigit()
         for offset in range(1, len(word) - 1)
     ]
     new_words = [word for _, _, replacement in joins + splits for word in replacement]
@@ -69,7 +71,7 @@ def _find_similar_words(session: Session, word: str, *, may_be_incomplete: bool)
     place_counts = dict(session.execute(statement).all())
     # Swapping two letters of a short word changes most of its trigrams.
     place_counts |= _get_place_counts(session, _list_transpositions(word))
-    max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
+    max_edit_count = sum(len(word) >= length for length in EDIT_LENGTH_THRESHOLDS)
     ranked_words = sorted(
         (edit_count, -place_count, other)
         for other, place_count in place_counts.items()

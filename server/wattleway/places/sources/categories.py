@@ -94,6 +94,7 @@ RULES: list[tuple[str, str, Category | None]] = [
     # Signs, stops and street furniture carry the name of somewhere else.
     ("tourism", "information", None),
     ("highway", "bus_stop", None),
+    ("railway", ANY_VALUE, None),
     ("public_transport", ANY_VALUE, None),
     ("amenity", "atm bbq bench bicycle_parking drinking_water parking_entrance", None),
     ("amenity", "parking_space post_box shelter telephone toilets waste_basket", None),

@@ -33,8 +33,6 @@ TAG_KEYS = sorted(
 FEATURE_CONDITION = " OR ".join(
     f'"{key}" IS NOT NULL' for key in ("name", "bridge:name", "addr:housenumber")
 )
-# Older extracts have Australian suburbs at level 10.
-SUBURB_ADMIN_LEVELS = ("9", "10")
 HECTARES_PER_SQUARE_DEGREE = 1.03e6
 COORDINATE_DECIMAL_COUNT = 6
 
@@ -43,23 +41,25 @@ class Feature(NamedTuple):
     tags: dict[str, str]
     lat: float
     lon: float
-    area_hectares: float
+    polygon: shapely.Geometry | None
+
+    @property
+    def area_hectares(self) -> float:
+        return self.polygon.area * HECTARES_PER_SQUARE_DEGREE if self.polygon else 0
+
+    def has_name(self) -> bool:
+        """Return False also for a label such as "12" or "B", on a golf hole or a block."""
+        return sum(map(str.isalpha, self.tags.get("name", ""))) > 1
 
     def list_alternative_names(self) -> list[str]:
         values = [self.tags[key] for key in ALTERNATIVE_NAME_KEYS if key in self.tags]
         return [name for value in values for name in value.split(";")]
 
 
-class SuburbBoundary(NamedTuple):
-    name: str
-    polygon: shapely.Geometry
-
-
 @dataclass(frozen=True)
 class ExtractFeatures:
     points_and_areas: list[Feature]
     lines: list[Feature]
-    suburb_boundaries: list[SuburbBoundary]
 
 
 def read_nsw_features(extract_path: Path) -> ExtractFeatures:
@@ -73,25 +73,21 @@ def read_nsw_features(extract_path: Path) -> ExtractFeatures:
             [*_iter_features(points), *_iter_features(areas)], state_outline
         ),
         lines=_filter_to_nsw(list(_iter_features(lines)), state_outline),
-        suburb_boundaries=[
-            SuburbBoundary(tags["name"], polygon)
-            for tags, polygon in zip(areas.iter_tags(), areas.geometries, strict=True)
-            if tags.get("admin_level") in SUBURB_ADMIN_LEVELS and "name" in tags
-        ],
     )
 
 
 def _iter_features(layer: Layer) -> Iterator[Feature]:
+    dimensions = shapely.get_dimensions(layer.geometries)
     points = shapely.point_on_surface(layer.geometries)
     # For a line, point_on_surface gives a vertex, which is often a junction with another street.
-    is_line = shapely.get_dimensions(layer.geometries) == 1
+    is_line = dimensions == 1
     points[is_line] = shapely.line_interpolate_point(
         layer.geometries[is_line], 0.5, normalized=True
     )
     lats = np.round(shapely.get_y(points), COORDINATE_DECIMAL_COUNT).tolist()
     lons = np.round(shapely.get_x(points), COORDINATE_DECIMAL_COUNT).tolist()
-    areas_hectares = (shapely.area(layer.geometries) * HECTARES_PER_SQUARE_DEGREE).tolist()
-    return map(Feature, layer.iter_tags(), lats, lons, areas_hectares)
+    polygons = np.where(dimensions == 2, layer.geometries, np.array(None))
+    return map(Feature, layer.iter_tags(), lats, lons, polygons)
 
 
 def _filter_to_nsw(

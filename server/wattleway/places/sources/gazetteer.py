@@ -1,6 +1,7 @@
 """The localities of NSW, and the rules that say which of them a position belongs to."""
 
 import math
+from collections import defaultdict
 from collections.abc import Sequence
 
 import numpy as np
@@ -9,30 +10,34 @@ import shapely
 from wattleway.places.localities import Locality, list_nsw_localities
 from wattleway.places.schemas import PlaceKind
 from wattleway.places.sources.duplicates import merge_duplicates
-from wattleway.places.sources.features import Feature, SuburbBoundary
+from wattleway.places.sources.features import Feature
 from wattleway.places.sources.records import PlaceRecord
-from wattleway.places.sources.spatial import Position, convert_to_cartesian_km, find_nearest
+from wattleway.places.sources.spatial import Position, find_nearest
 from wattleway.places.text import normalize_name
 
 CITY_IMPORTANCE = 0.9
 TOWN_IMPORTANCE = 0.8
 SUBURB_IMPORTANCE = 0.65
 VILLAGE_IMPORTANCE = 0.6
+HAMLET_IMPORTANCE = 0.42
 IMPORTANCE_BY_PLACE_TAG = {
     "city": CITY_IMPORTANCE,
     "town": TOWN_IMPORTANCE,
     "suburb": SUBURB_IMPORTANCE,
     "village": VILLAGE_IMPORTANCE,
-    "hamlet": 0.42,
+    "hamlet": HAMLET_IMPORTANCE,
     "locality": 0.3,
 }
+# Older extracts have Australian suburbs at level 10.
+SUBURB_ADMIN_LEVELS = ("9", "10")
 MERGE_RADIUS_KM = 15
+MAX_BOUNDARY_DISTANCE_DEGREES = 0.1
 
 MIN_CITY_POPULATION = 30_000
 MIN_CITY_RADIUS_KM = 9
 # Gives Sydney a radius of 37 km.
 CITY_RADIUS_KM_PER_ROOT_POPULATION = 0.016
-MAX_TOWN_DISTANCE_KM = 40
+MAX_TOWN_DISTANCE_KM = 15
 
 # A hamlet or locality takes a position from a town only when it is this many times nearer.
 MINOR_LOCALITY_DISTANCE_FACTOR = 2.5
@@ -43,20 +48,18 @@ MAX_NEIGHBOUR_EXTRA_DISTANCE_KM = 1.5
 class Gazetteer:
     """The bundled localities, merged with the localities and suburb boundaries of an extract."""
 
-    def __init__(
-        self, features: Sequence[Feature] = (), boundaries: Sequence[SuburbBoundary] = ()
-    ) -> None:
-        boundary_records = [_create_boundary_record(boundary) for boundary in boundaries]
-        # In order of preference: a mapper puts a place's node in its centre.
-        records = [
-            *sorted(_create_mapped_records(features), key=lambda record: -record.importance),
-            *boundary_records,
-            *map(_create_bundled_record, list_nsw_localities()),
-        ]
-        self.localities = merge_duplicates(records, lambda _: MERGE_RADIUS_KM)
-        _assign_cities(self.localities)
+    def __init__(self, features: Sequence[Feature] = ()) -> None:
+        mapped = list(filter(_is_locality, features))
+        boundaries = [feature for feature in mapped if feature.polygon]
+        nodes = [_create_mapped_record(feature) for feature in mapped if not feature.polygon]
+        nodes.sort(key=lambda record: -record.importance)
+        bundled = list(map(_create_bundled_record, list_nsw_localities()))
+        self.localities = merge_duplicates(nodes + bundled, lambda _: MERGE_RADIUS_KM)
+        # Where boundaries overlap, the last one wins.
+        boundaries.sort(key=lambda boundary: -boundary.area_hectares)
         self._polygons = [boundary.polygon for boundary in boundaries]
-        self._polygon_locality_indices = self._find_namesake_indices(boundary_records)
+        self._polygon_locality_indices = self._add_boundaries(boundaries)
+        _assign_cities(self.localities)
 
     def find_suburb_indices(self, positions: Sequence[Position]) -> list[int]:
         """Return the locality whose boundary contains each position, or else the nearest one."""
@@ -82,36 +85,46 @@ class Gazetteer:
                 self.localities[index].name for index in neighbours[row, is_nearby[row]]
             ]
 
-    def _find_namesake_indices(self, records: Sequence[PlaceRecord]) -> list[int]:
-        """Return the index of the locality that each of `records` was merged into."""
-        names = np.array([normalize_name(locality.name) for locality in self.localities])
-        points = convert_to_cartesian_km(self.localities)
-        indices = []
-        for record, point in zip(records, convert_to_cartesian_km(records), strict=True):
-            namesakes = np.flatnonzero(names == normalize_name(record.name))
-            distances_km = np.linalg.norm(points[namesakes] - point, axis=1)
-            indices.append(int(namesakes[distances_km.argmin()]))
-        return indices
+    def _add_boundaries(self, boundaries: Sequence[Feature]) -> list[int]:
+        """Return the index of each boundary's locality, adding a locality where there is none."""
+        indices_by_name = defaultdict(list)
+        for index, locality in enumerate(self.localities):
+            indices_by_name[normalize_name(locality.name)].append(index)
+        boundary_indices = []
+        for boundary in boundaries:
+            namesakes = indices_by_name[normalize_name(boundary.tags["name"])]
+            owners = [index for index in namesakes if _is_near(self.localities[index], boundary)]
+            if not owners:
+                owners = [len(self.localities)]
+                namesakes += owners
+                self.localities.append(_create_mapped_record(boundary))
+            boundary_indices.append(owners[0])
+        return boundary_indices
 
 
-def _create_mapped_records(features: Sequence[Feature]) -> list[PlaceRecord]:
-    return [
-        PlaceRecord(
-            name=feature.tags["name"],
-            kind=PlaceKind.SUBURB if feature.tags["place"] == "suburb" else PlaceKind.TOWN,
-            lat=feature.lat,
-            lon=feature.lon,
-            importance=IMPORTANCE_BY_PLACE_TAG[feature.tags["place"]],
-            alternative_names=feature.list_alternative_names(),
-        )
-        for feature in features
-        if feature.tags.get("place") in IMPORTANCE_BY_PLACE_TAG and "name" in feature.tags
-    ]
+def _is_locality(feature: Feature) -> bool:
+    is_boundary = feature.tags.get("admin_level") in SUBURB_ADMIN_LEVELS
+    return (
+        is_boundary or feature.tags.get("place") in IMPORTANCE_BY_PLACE_TAG
+    ) and feature.has_name()
 
 
-def _create_boundary_record(boundary: SuburbBoundary) -> PlaceRecord:
-    point = shapely.point_on_surface(boundary.polygon)
-    return PlaceRecord(boundary.name, PlaceKind.SUBURB, point.y, point.x, SUBURB_IMPORTANCE)
+def _is_near(locality: PlaceRecord, boundary: Feature) -> bool:
+    point = shapely.Point(locality.lon, locality.lat)
+    return bool(point.distance(boundary.polygon) <= MAX_BOUNDARY_DISTANCE_DEGREES)
+
+
+def _create_mapped_record(feature: Feature) -> PlaceRecord:
+    place_tag = feature.tags.get("place", "")
+    is_town = place_tag in IMPORTANCE_BY_PLACE_TAG and place_tag != "suburb"
+    return PlaceRecord(
+        name=feature.tags["name"],
+        kind=PlaceKind.TOWN if is_town else PlaceKind.SUBURB,
+        lat=feature.lat,
+        lon=feature.lon,
+        importance=IMPORTANCE_BY_PLACE_TAG.get(place_tag, HAMLET_IMPORTANCE),
+        alternative_names=feature.list_alternative_names(),
+    )
 
 
 def _create_bundled_record(locality: Locality) -> PlaceRecord:

@@ -17,6 +17,7 @@ class PlaceRecord:
     keywords: str = ""
     addresses: dict[str, tuple[float, float]] = field(default_factory=dict)
     population: int = 0
+    street: str | None = None
     suburb: str | None = None
     city: str | None = None
     # Other localities that a rider might give as the place's suburb.

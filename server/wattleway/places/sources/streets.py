@@ -1,5 +1,6 @@
 """Builds one record for each street in each suburb, with the street's addresses."""
 
+import math
 import re
 from collections import defaultdict
 from collections.abc import Sequence
@@ -15,12 +16,14 @@ from wattleway.places.text import normalize_name
 MINOR_STREET_IMPORTANCE = 0.18
 # Motorways and their ramps are left out: nobody rides to one.
 IMPORTANCE_BY_HIGHWAY = {
-    **dict.fromkeys(["trunk", "primary"], 0.36),
-    **dict.fromkeys(["secondary", "pedestrian", "cycleway"], 0.33),
-    "tertiary": 0.29,
-    **dict.fromkeys(["residential", "unclassified", "living_street", "road"], 0.24),
+    **dict.fromkeys(["trunk", "primary"], 0.28),
+    **dict.fromkeys(["secondary", "pedestrian", "cycleway"], 0.27),
+    "tertiary": 0.25,
+    **dict.fromkeys(["residential", "unclassified", "living_street", "road"], 0.23),
     **dict.fromkeys(["service", "track", "path", "footway"], MINOR_STREET_IMPORTANCE),
 }
+# A main street is split into many ways, at each change of lanes or speed limit.
+IMPORTANCE_PER_WAY_COUNT_MAGNITUDE = 0.06
 
 # The end of a value, after any unit: "3/12", "Shop 2, 10-14".
 _HOUSE_NUMBER = re.compile(r"[0-9]+[A-Z]?(-[0-9]+[A-Z]?)?$")
@@ -29,12 +32,17 @@ _HOUSE_NUMBER = re.compile(r"[0-9]+[A-Z]?(-[0-9]+[A-Z]?)?$")
 StreetKey = tuple[str, int]
 
 
-def is_street(feature: Feature) -> bool:
-    return "name" in feature.tags and feature.tags.get("highway") in IMPORTANCE_BY_HIGHWAY
+def is_road(feature: Feature) -> bool:
+    """Return whether `feature` is more than a track, a path or a driveway."""
+    return IMPORTANCE_BY_HIGHWAY.get(feature.tags.get("highway", ""), 0) > MINOR_STREET_IMPORTANCE
+
+
+def _is_street(feature: Feature) -> bool:
+    return feature.has_name() and feature.tags.get("highway") in IMPORTANCE_BY_HIGHWAY
 
 
 def build_streets(features: ExtractFeatures, gazetteer: Gazetteer) -> list[PlaceRecord]:
-    ways = list(filter(is_street, features.lines))
+    ways = list(filter(_is_street, features.lines))
     streets = {
         key: _create_street(group)
         for key, group in _group_by_street(ways, "name", gazetteer).items()
@@ -77,12 +85,13 @@ def _group_by_street(
 
 def _create_street(ways: Sequence[Feature]) -> PlaceRecord:
     centre = _find_central_feature(ways)
+    class_importance = max(IMPORTANCE_BY_HIGHWAY[way.tags["highway"]] for way in ways)
     return PlaceRecord(
         name=centre.tags["name"],
         kind=PlaceKind.STREET,
         lat=centre.lat,
         lon=centre.lon,
-        importance=max(IMPORTANCE_BY_HIGHWAY[way.tags["highway"]] for way in ways),
+        importance=class_importance + IMPORTANCE_PER_WAY_COUNT_MAGNITUDE * math.log10(len(ways)),
         alternative_names=[name for way in ways for name in way.list_alternative_names()],
     )
 
