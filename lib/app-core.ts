@@ -1,20 +1,28 @@
 import { createRequestSender } from "@/lib/api/http-client";
 import { createPublicApi, type PublicApi } from "@/lib/api/public-api";
+import { SessionManager } from "@/lib/auth/session-manager";
 import {
   createDeviceStatusStore,
   type DeviceStatusStore,
 } from "@/lib/device/device-status-store";
+import { RouteAttachment } from "@/lib/guidance/route-attachment";
+import { LocationMonitor } from "@/lib/location/location-monitor";
 import type { DeviceServices } from "@/lib/services";
 import {
   createSettingsStore,
   type SettingsStore,
 } from "@/lib/settings/settings-store";
+import { UsageCounter } from "@/lib/usage/usage-counter";
 
 /** The app's state and logic. It exists outside React, because the location task runs with no component mounted. */
 export interface AppCore {
   api: PublicApi;
   deviceStatus: DeviceStatusStore;
+  location: LocationMonitor;
+  routeAttachment: RouteAttachment;
+  session: SessionManager;
   settings: SettingsStore;
+  usage: UsageCounter;
   /** Resolves when the local data for the first screen has been read. It never waits for the network. */
   ready: Promise<unknown>;
 }
@@ -24,11 +32,29 @@ export function createAppCore(services: DeviceServices): AppCore {
   const api = createPublicApi(sendRequest);
   const deviceStatus = createDeviceStatusStore(services);
   const settings = createSettingsStore(services.keyValueStore);
+  const session = new SessionManager({
+    services,
+    api,
+    sendRequest,
+    deviceStatus,
+  });
+  const usage = new UsageCounter(services, api, deviceStatus);
+  const location = new LocationMonitor(services, deviceStatus);
+  const routeAttachment = new RouteAttachment(services.fileStore);
 
   return {
     api,
     deviceStatus,
+    location,
+    routeAttachment,
+    session,
     settings,
-    ready: Promise.all([settings.ready]),
+    usage,
+    ready: Promise.all([
+      location.ready,
+      routeAttachment.ready,
+      session.ready,
+      settings.ready,
+    ]),
   };
 }

@@ -10,7 +10,7 @@ import type { DeviceServices } from "@/lib/services";
 import { ApiError, type ApiErrorCode } from "./api-error";
 import type { ErrorResponse } from "./types";
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const DEFAULT_TIMEOUT_MS = 15_000;
 
 const ERROR_CODES_BY_AXIOS_CODE: Record<string, ApiErrorCode> = {
   [AxiosError.ECONNABORTED]: "timeout",

@@ -1,5 +1,5 @@
 import { getErrorResponse } from "./api-error";
-import type { SendRequest } from "./http-client";
+import { DEFAULT_TIMEOUT_MS, type SendRequest } from "./http-client";
 import type {
   LessonProgress,
   Profile,
@@ -10,8 +10,9 @@ import type {
   UserBadge,
 } from "./types";
 
-// A day's track is several megabytes, and the timeout covers the whole transfer.
-const TRACK_TIMEOUT_MS = 180_000;
+// A timeout covers the whole transfer. These allow for a connection of about 10 kB/s.
+const RIDE_PAGE_TIMEOUT_MS = 180_000;
+const UPLOAD_TIMEOUT_MS_PER_POINT = 5;
 
 /** The endpoints that act on the signed-in rider. Each write resolves to the server's copy, also after a 409. */
 export interface RiderApi {
@@ -25,6 +26,11 @@ export interface RiderApi {
   mergeUserBadges(badges: UserBadge[]): Promise<UserBadge[]>;
   listProgress(): Promise<LessonProgress[]>;
   mergeProgress(progress: LessonProgress): Promise<LessonProgress>;
+}
+
+function calculateUploadTimeoutMs({ track }: RideUpsert): number {
+  const pointCount = track.coordinates.length;
+  return DEFAULT_TIMEOUT_MS + pointCount * UPLOAD_TIMEOUT_MS_PER_POINT;
 }
 
 function getConflictingCopy<Body>(error: unknown): Body {
@@ -53,10 +59,10 @@ export function createRiderApi(sendRequest: SendRequest): RiderApi {
       sendRequest({
         url: "/rides",
         params: { since },
-        timeout: TRACK_TIMEOUT_MS,
+        timeout: RIDE_PAGE_TIMEOUT_MS,
       }),
     upsertRide: (rideId, ride) =>
-      putJson(`/rides/${rideId}`, ride, TRACK_TIMEOUT_MS),
+      putJson(`/rides/${rideId}`, ride, calculateUploadTimeoutMs(ride)),
     deleteRide: (rideId) =>
       sendRequest({ method: "DELETE", url: `/rides/${rideId}` }),
     listUserBadges: () => sendRequest({ url: "/user-badges" }),

@@ -1,28 +1,34 @@
 import { randomUUID } from "node:crypto";
 
-import { AxiosError } from "axios";
-
 import { FakeBooleanSource } from "@/dev/fakes/fake-boolean-source";
 import { FakeFileStore } from "@/dev/fakes/fake-file-store";
 import { FakeHaptics } from "@/dev/fakes/fake-haptics";
+import { FakeKeepAwake } from "@/dev/fakes/fake-keep-awake";
 import { FakeKeyValueStore } from "@/dev/fakes/fake-key-value-store";
+import { FakeLocationService } from "@/dev/fakes/fake-location-service";
+import { FakeSpeech } from "@/dev/fakes/fake-speech";
+import { FakeSystemSettings } from "@/dev/fakes/fake-system-settings";
+
+import { FakeApi } from "./fake-api";
 
 /** Returns in-memory DeviceServices. The clock follows the test runner's timers. */
 export function createFakeServices(overrides = {}) {
+  const { connectivity = new FakeBooleanSource() } = overrides;
   return {
     appVersion: "1.0.0",
     clock: { getTimeMs: () => Date.now() },
-    connectivity: new FakeBooleanSource(),
+    connectivity,
     createUuid: randomUUID,
     fileStore: new FakeFileStore(),
     haptics: new FakeHaptics(),
-    http: {
-      adapter: () =>
-        Promise.reject(new AxiosError("Network Error", AxiosError.ERR_NETWORK)),
-    },
+    http: new FakeApi(connectivity),
+    keepAwake: new FakeKeepAwake(),
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeBooleanSource(),
+    location: new FakeLocationService(),
     secureStore: new FakeKeyValueStore(),
+    speech: new FakeSpeech(),
+    systemSettings: new FakeSystemSettings(),
     ...overrides,
   };
 }

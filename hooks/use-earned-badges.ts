@@ -1,0 +1,14 @@
+import { createStore, useStore } from "zustand";
+
+import type { UserBadge } from "@/lib/api/types";
+
+import { useRider } from "./use-rider";
+
+const GUEST_STORE = createStore(() => ({
+  records: new Map<string, UserBadge>(),
+}));
+
+/** Returns the rider's earned badges, by badge id. */
+export function useEarnedBadges(): ReadonlyMap<string, UserBadge> {
+  return useStore(useRider()?.earnedBadges.store ?? GUEST_STORE).records;
+}

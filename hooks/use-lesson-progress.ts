@@ -1,0 +1,14 @@
+import { createStore, useStore } from "zustand";
+
+import type { LessonProgress } from "@/lib/api/types";
+
+import { useRider } from "./use-rider";
+
+const GUEST_STORE = createStore(() => ({
+  records: new Map<string, LessonProgress>(),
+}));
+
+/** Returns the rider's completed lessons, by lesson id. */
+export function useLessonProgress(): ReadonlyMap<string, LessonProgress> {
+  return useStore(useRider()?.lessonProgress.store ?? GUEST_STORE).records;
+}
