@@ -1,12 +1,14 @@
-"""Creates and drops databases on the PostgreSQL server that a URL names."""
+"""Creates, empties and drops databases on the PostgreSQL server that a URL names."""
 
-from collections.abc import Iterator
+from collections.abc import Container, Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import Engine, make_url, text
+
+from wattleway.models import metadata
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:
@@ -27,6 +29,19 @@ def create_database_if_missing(database_url: str) -> None:
         if connection.execute(query, [database_name]).fetchone() is None:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+def truncate_tables(engine: Engine, excluded_names: Container[str] = ()) -> None:
+    with engine.begin() as connection:
+        # TRUNCATE costs a disk flush for each table, so empty tables are skipped.
+        table_names = [
+            name
+            for name in metadata.tables
+            if name not in excluded_names
+            and connection.scalar(text(f"SELECT EXISTS (SELECT FROM {name})"))
+        ]
+        if table_names:
+            connection.execute(text(f"TRUNCATE {', '.join(table_names)} CASCADE"))
 
 
 def terminate_connections(connection: psycopg.Connection, database_name: str) -> None:

@@ -27,3 +27,7 @@ class DevSettings(Settings):
     @classmethod
     def resolve_from_repository_root(cls, directory: Path) -> Path:
         return (SERVER_DIRECTORY.parent / directory.expanduser()).resolve()
+
+    @property
+    def map_data_directory(self) -> Path:
+        return self.dev_data_directory / "map-data"

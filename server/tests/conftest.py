@@ -7,18 +7,17 @@ from uuid import UUID
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, truncate_tables
 from dev.fake_mail_sender import FakeMailSender
 from dev.fake_platform_token_verifier import FakePlatformTokenVerifier
+from dev.fake_routing_service import FakeRoutingService
 from dev.settings import DevSettings
 from wattleway.app import create_app
 from wattleway.core.database import create_database_engine
 from wattleway.core.migrations import upgrade_database
 from wattleway.core.settings import Settings
-from wattleway.models import metadata
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -65,15 +64,7 @@ def migrated_engine(database_url):
 @pytest.fixture
 def engine(migrated_engine):
     """An engine on the migrated database, with every table empty."""
-    with migrated_engine.begin() as connection:
-        # TRUNCATE costs a disk flush for each table, so empty tables are skipped.
-        table_names = [
-            name
-            for name in metadata.tables
-            if connection.scalar(text(f"SELECT EXISTS (SELECT FROM {name})"))
-        ]
-        if table_names:
-            connection.execute(text(f"TRUNCATE {', '.join(table_names)} CASCADE"))
+    truncate_tables(migrated_engine)
     return migrated_engine
 
 
@@ -106,7 +97,7 @@ def create_client(engine, database_url, mail_sender):
                 Settings(_env_file=None, **values),
                 mail_sender,
                 platform_token_verifier or FakePlatformTokenVerifier(),
-                routing_service,
+                routing_service or FakeRoutingService(),
             )
             return exit_stack.enter_context(TestClient(app, client=(client_host, 50000)))
 

@@ -1,6 +1,7 @@
 """Helpers that the tests of several subjects share."""
 
 import threading
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
@@ -15,6 +16,14 @@ def get_error(response):
 def advance_clock(duration):
     """Return a context manager in which the clock is `duration` ahead."""
     return time_machine.travel(duration)
+
+
+def wait_until(condition, timeout_seconds=30):
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"condition is false after timeout_seconds={timeout_seconds}")
+        time.sleep(0.01)
 
 
 def run_concurrently(function, arguments):

@@ -8,7 +8,7 @@ import typer
 
 from wattleway.api import create_api
 from wattleway.core.database import create_database_engine
-from wattleway.core.settings import SERVER_DIRECTORY, DatabaseSettings
+from wattleway.core.settings import SERVER_DIRECTORY, DatabaseSettings, load_settings
 from wattleway.database_setup import migrate_and_seed
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
@@ -19,7 +19,7 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 @cli.command("migrate")
 def migrate_database() -> None:
     """Migrate the database at DATABASE_URL, and seed the bundled content."""
-    migrate_and_seed(create_database_engine(DatabaseSettings().database_url))
+    migrate_and_seed(create_database_engine(load_settings(DatabaseSettings).database_url))
     typer.echo("The database is migrated and seeded.")
 
 

@@ -1,10 +1,9 @@
-import time
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select
 
-from tests.helpers import advance_clock
+from tests.helpers import advance_clock, wait_until
 from wattleway.auth.models import EmailCode, RefreshToken
 from wattleway.auth.purge import purge_expired_rows
 from wattleway.core.rate_limits import RateLimitCounter
@@ -44,8 +43,6 @@ def test_purge_deletes_only_expired_rows(engine, session, age, expected_models):
 def test_running_app_schedules_the_purge(create_client, session):
     with advance_clock(timedelta(days=90)):
         create_client()
-        deadline = time.monotonic() + 30
-        while list_models_with_rows(session) and time.monotonic() < deadline:
-            time.sleep(0.01)
+        wait_until(lambda: RateLimitCounter not in list_models_with_rows(session))
 
     assert list_models_with_rows(session) == []

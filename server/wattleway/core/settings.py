@@ -1,9 +1,10 @@
 """Settings, read from environment variables and then from `server/.env`."""
 
+import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
@@ -39,3 +40,15 @@ class Settings(DatabaseSettings):
     place_searches_per_client_per_minute: PositiveInt = 600
     stats_reports_per_client_per_minute: PositiveInt = 60
     writes_per_rider_per_minute: PositiveInt = 600
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the settings of an entry point, or exit with a list of the invalid variables."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        sys.exit("\n".join(["Invalid settings (see server/.env.example):", *lines]))
