@@ -1,3 +1,14 @@
+OPTIONAL_FIELDS = {
+    "route_option_id": "r1",
+    "elapsed_seconds": 2500,
+    "is_weight_assumed": True,
+    "segment_start_indices": [0, 2],
+    "time_offsets_s": [0, 1.5, 2400],
+    "distance_offsets_m": [0, 7.25, 12_000],
+    "moving_offsets_s": [0, 1.5, 2400],
+}
+
+
 def create_track(point_count):
     coordinates = [[round(151 + index / 1e6, 6), -33.873012] for index in range(point_count)]
     return {"type": "LineString", "coordinates": coordinates}

@@ -3,18 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.helpers import get_error, run_concurrently
-from tests.rides.ride_bodies import create_ride_body, create_track
+from tests.rides.ride_bodies import OPTIONAL_FIELDS, create_ride_body, create_track
 
 RIDE_ID = "0b9d6c1e-52f1-4c57-9a55-1f6a1c3e7d20"
-OPTIONAL_FIELDS = {
-    "route_option_id": "r1",
-    "elapsed_seconds": 2500,
-    "is_weight_assumed": True,
-    "segment_start_indices": [0, 2],
-    "time_offsets_s": [0, 1.5, 2400],
-    "distance_offsets_m": [0, 7.25, 12_000],
-    "moving_offsets_s": [0, 1.5, 2400],
-}
 
 
 def test_every_field_round_trips(api, rider):
