@@ -1,6 +1,7 @@
 """Assembles the application from its settings and external services."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -31,7 +32,11 @@ def create_app(
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
         scheduler = start_purge_scheduler(engine)
+        # Parsing tracks triggers full garbage collections, which would otherwise scan every
+        # imported module and stall all requests.
+        gc.freeze()
         yield
+        gc.unfreeze()
         scheduler.shutdown()
         engine.dispose()
 

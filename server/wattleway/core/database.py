@@ -3,6 +3,7 @@
 from datetime import datetime
 from typing import Any, ClassVar
 
+from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Double, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase
 
@@ -38,5 +39,8 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
         pool_pre_ping=True,
         # Parameters hold tracks, search text and e-mail addresses.
         hide_parameters=True,
+        # Several times faster than the json module on tracks.
+        json_serializer=to_json,
+        json_deserializer=from_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
