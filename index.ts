@@ -6,8 +6,13 @@ import { registerApp } from "@/components/shell/register-app";
 import { connectivity } from "@/lib/native/connectivity";
 import { fileStore } from "@/lib/native/file-store";
 import { haptics } from "@/lib/native/haptics";
+import { keepAwake } from "@/lib/native/keep-awake";
 import { lifecycle } from "@/lib/native/lifecycle";
+import { defineLocationService } from "@/lib/native/location";
+import { selectMapView } from "@/lib/native/map/select-map-view";
 import { secureStore } from "@/lib/native/secure-store";
+import { speech } from "@/lib/native/speech";
+import { systemSettings } from "@/lib/native/system-settings";
 
 import { version } from "./package.json";
 
@@ -19,9 +24,14 @@ registerApp({
   fileStore,
   haptics,
   http: { baseURL: process.env.EXPO_PUBLIC_API_URL },
+  keepAwake,
   keyValueStore: AsyncStorage,
   lifecycle,
+  // Defines the background task, which also runs in a process that mounts no screen.
+  location: defineLocationService(),
   secureStore,
-  MapView: () => null,
+  speech,
+  systemSettings,
+  MapView: selectMapView(),
   WindowFrame: Fragment,
 });

@@ -3,12 +3,17 @@ import "@expo/metro-runtime";
 import { registerApp } from "@/components/shell/register-app";
 import { version } from "@/package.json";
 
-import { FakeBooleanSource } from "./fakes/fake-boolean-source";
 import { FakeHaptics } from "./fakes/fake-haptics";
+import { FakeKeepAwake } from "./fakes/fake-keep-awake";
+import { FakeSystemSettings } from "./fakes/fake-system-settings";
 import { browserFileStore } from "./preview/browser-file-store";
 import { BrowserKeyValueStore } from "./preview/browser-key-value-store";
+import { previewClock } from "./preview/gps/gps-state";
+import { previewLocation } from "./preview/gps/preview-location-service";
+import { previewSpeech } from "./preview/gps/preview-speech";
 import { PreviewMapView } from "./preview/map/preview-map-view";
 import { mountPreviewControls } from "./preview/preview-controls";
+import { previewLifecycle } from "./preview/preview-lifecycle";
 import {
   API_URL,
   previewConnectivity,
@@ -16,19 +21,23 @@ import {
 } from "./preview/preview-network";
 import { PreviewWindowFrame } from "./preview/preview-window-frame";
 
-registerApp({
+const core = registerApp({
   appVersion: version,
-  clock: { getTimeMs: Date.now },
+  clock: previewClock,
   connectivity: previewConnectivity,
   createUuid: () => crypto.randomUUID(),
   fileStore: browserFileStore,
   haptics: new FakeHaptics(),
   http: { baseURL: API_URL, adapter: sendPreviewRequest },
+  keepAwake: new FakeKeepAwake(),
   keyValueStore: new BrowserKeyValueStore("storage/"),
-  lifecycle: new FakeBooleanSource(),
+  lifecycle: previewLifecycle,
+  location: previewLocation,
   secureStore: new BrowserKeyValueStore("keychain/"),
+  speech: previewSpeech,
+  systemSettings: new FakeSystemSettings(),
   MapView: PreviewMapView,
   WindowFrame: PreviewWindowFrame,
 });
 
-mountPreviewControls();
+mountPreviewControls(core);

@@ -1,5 +1,7 @@
 import type { CreateAxiosDefaults } from "axios";
 
+import type { LocationService } from "@/lib/location/location-service";
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -51,6 +53,24 @@ export interface HapticsService {
   playFeedback(kind: HapticKind): void;
 }
 
+export interface SpeechService {
+  /** Interrupts any text that is being spoken. */
+  speakText(text: string): void;
+  stopSpeaking(): void;
+}
+
+export interface KeepAwakeService {
+  setEnabled(isEnabled: boolean): void;
+}
+
+export interface SystemSettingsService {
+  openAppSettings(): Promise<void>;
+  /** Opens the page with the device-wide location switch. */
+  openLocationSettings(): Promise<void>;
+  /** Null on a platform with no battery optimisation settings. */
+  openBatterySettings: (() => Promise<void>) | null;
+}
+
 /** Everything that the app's logic needs from the device. An entry point passes it in. */
 export interface DeviceServices {
   appVersion: string;
@@ -60,7 +80,11 @@ export interface DeviceServices {
   fileStore: FileStore;
   haptics: HapticsService;
   http: Pick<CreateAxiosDefaults, "baseURL" | "adapter">;
+  keepAwake: KeepAwakeService;
   keyValueStore: KeyValueStore;
   lifecycle: LifecycleService;
+  location: LocationService;
   secureStore: SecureStore;
+  speech: SpeechService;
+  systemSettings: SystemSettingsService;
 }

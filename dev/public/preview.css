@@ -73,6 +73,16 @@ textarea {
   margin: 0;
 }
 
+#controls [data-spoken-text]::after {
+  content: attr(data-spoken-text);
+}
+
+#controls input {
+  width: 72px;
+  zoom: 1;
+}
+
+#controls input,
 #controls button {
   padding: 4px 10px;
   border: 0;

@@ -11,6 +11,7 @@ import { history } from "./en-au/history";
 import { learn } from "./en-au/learn";
 import { privacy } from "./en-au/privacy";
 import { record } from "./en-au/record";
+import { recording } from "./en-au/recording";
 import { routes } from "./en-au/routes";
 
 const translation = {
@@ -22,6 +23,7 @@ const translation = {
   learn,
   privacy,
   record,
+  recording,
   routes,
 };
 

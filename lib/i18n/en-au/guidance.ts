@@ -1,1 +1,47 @@
-export const guidance = {} as const;
+export const guidance = {
+  action: {
+    depart: "Start riding",
+    continue: "Continue",
+    slight_left: "Bear left",
+    left: "Turn left",
+    sharp_left: "Turn sharp left",
+    slight_right: "Bear right",
+    right: "Turn right",
+    sharp_right: "Turn sharp right",
+    u_turn: "Make a U-turn",
+    roundabout: "Go through the roundabout",
+    arrive: "Arrive",
+  },
+  departOnFoot: "Start",
+  takeExit_ordinal_one: "Take the {{count}}st exit",
+  takeExit_ordinal_two: "Take the {{count}}nd exit",
+  takeExit_ordinal_few: "Take the {{count}}rd exit",
+  takeExit_ordinal_other: "Take the {{count}}th exit",
+  unnamedWay: {
+    cycleway: { label: "Bike path", phrase: "the bike path" },
+    quiet: { label: "Quiet street", phrase: "the quiet street" },
+    moderate: { label: "Road", phrase: "the road" },
+    busy: { label: "Busy road", phrase: "the busy road" },
+    walk: { label: "Footpath", phrase: "the footpath" },
+  },
+  unnamedDestination: { label: "Your destination", phrase: "your destination" },
+  walkedWayLabel: "{{way}} · walk your bike",
+  sentence: {
+    depart: "{{action}} on {{way}}",
+    turn: "{{action}} onto {{way}}",
+    roundabout: "{{action}} at the roundabout onto {{way}}",
+    arrive: "Arrive at {{destination}}",
+    walk: "{{sentence}} and walk your bike",
+  },
+  speech: {
+    ahead: "In {{distance}}, {{sentence}}",
+    sequence: "{{first}}, then {{second}}",
+    offRoute: "You’re off the route.",
+    backOnRoute: "You’re back on the route.",
+    rerouted: "Here’s a new route.",
+    arrived:
+      "You’ve arrived at {{destination}}. Finish your ride when you’ve stopped.",
+    metres: "{{count}} metres",
+    feet: "{{count}} feet",
+  },
+} as const;

@@ -1,0 +1,3 @@
+import { FakeBooleanSource } from "@/dev/fakes/fake-boolean-source";
+
+export const previewLifecycle = new FakeBooleanSource();

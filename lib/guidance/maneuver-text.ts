@@ -1,0 +1,66 @@
+import type { Maneuver } from "@/lib/api/types";
+import { i18n } from "@/lib/i18n";
+
+export interface ManeuverText {
+  /** "Turn right" */
+  action: string;
+  /** What the maneuver leads to: "George Street", "Bike path" or the destination. */
+  target: string;
+  /** "Turn right onto George Street" */
+  sentence: string;
+}
+
+function describeAction({
+  kind,
+  road_type,
+  roundabout_exit,
+}: Maneuver): string {
+  if (roundabout_exit !== null)
+    return i18n.t("guidance.takeExit", {
+      count: roundabout_exit,
+      ordinal: true,
+    });
+  if (kind === "depart" && road_type === "walk")
+    return i18n.t("guidance.departOnFoot");
+  return i18n.t(`guidance.action.${kind}`);
+}
+
+function selectSentenceForm({
+  kind,
+  roundabout_exit,
+}: Maneuver): "depart" | "roundabout" | "turn" {
+  if (kind === "depart") return "depart";
+  return roundabout_exit === null ? "turn" : "roundabout";
+}
+
+/** Words a maneuver for the turn list, the turn banner and speech. */
+export function describeManeuver(
+  maneuver: Maneuver,
+  destinationName?: string,
+): ManeuverText {
+  const action = describeAction(maneuver);
+  if (maneuver.kind === "arrive") {
+    return {
+      action,
+      target: destinationName ?? i18n.t("guidance.unnamedDestination.label"),
+      sentence: i18n.t("guidance.sentence.arrive", {
+        destination:
+          destinationName ?? i18n.t("guidance.unnamedDestination.phrase"),
+      }),
+    };
+  }
+
+  const { street_name, road_type } = maneuver;
+  const target =
+    street_name ?? i18n.t(`guidance.unnamedWay.${road_type}.label`);
+  const sentence = i18n.t(`guidance.sentence.${selectSentenceForm(maneuver)}`, {
+    action,
+    way: street_name ?? i18n.t(`guidance.unnamedWay.${road_type}.phrase`),
+  });
+  if (road_type !== "walk") return { action, target, sentence };
+  return {
+    action,
+    target: i18n.t("guidance.walkedWayLabel", { way: target }),
+    sentence: i18n.t("guidance.sentence.walk", { sentence }),
+  };
+}
