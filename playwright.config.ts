@@ -56,6 +56,7 @@ export default defineConfig<{ previewDevice: object }>({
     locale: "en-AU",
     timezoneId: "Australia/Sydney",
     actionTimeout: 30_000,
+    contextOptions: { reducedMotion: "reduce" },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
       args: ["--disable-quic"],
