@@ -12,6 +12,7 @@ from wattleway.core.errors import OutsideNswError
         "Federation Square Melbourne",
         "Melbourne Airport",
         "King Street Melbourne",
+        "Flinders Street Station, Melbourne",
         "Canberra",
         "Perth",
         "Gold Coast",

@@ -94,3 +94,18 @@ def test_seeding_keeps_an_index_built_from_an_extract(session):
     seed_places(session)
 
     assert "Spokes" in find_names(session, "Spokes")
+
+
+def test_invalid_polygon_is_indexed(session):
+    replace_place_index(session, EXTRACT_DIRECTORY / "self_intersecting_park.osm")
+
+    assert find_names(session, "Hourglass Reserve") == ["Hourglass Reserve"]
+
+
+def test_extract_with_no_names_gives_the_bundled_localities(session, tmp_path):
+    extract_path = tmp_path / "unnamed.osm"
+    extract_path.write_text('<osm version="0.6"><node id="1" lat="-33.8" lon="151.0"/></osm>')
+
+    replace_place_index(session, extract_path)
+
+    assert find_names(session, "Dubbo")[0] == "Dubbo"

@@ -40,8 +40,11 @@ def is_interstate_query(words: Sequence[str], full_matches: Sequence[Result]) ->
         return True
     phrases = set(list_phrases(words))
     cities = phrases & names.interstate_cities
-    if not cities or "nsw" in words or phrases & names.nsw_localities:
+    if not cities or "nsw" in words:
         return False
+    if phrases & names.nsw_localities:
+        # Flinders is a NSW suburb, but not in "Flinders Street Station, Melbourne".
+        return not full_matches and _ends_with_any(words, cities)
     city_word_count = max(len(city.split()) for city in cities)
     return not any(_is_named_in_query(result, phrases, city_word_count) for result in full_matches)
 

@@ -18,6 +18,8 @@ MAX_CORRECTED_WORD_COUNT = 3
 MAX_SIMILAR_WORD_COUNT = 40
 MAX_CORRECTION_COUNT = 5
 MAX_RESPACING_COUNT = 2
+# Each respacing is another search, and a longer query is usually pasted.
+MAX_RESPACED_WORD_COUNT = 6
 
 
 def find_corrections(session: Session, words: Sequence[str]) -> dict[str, dict[str, int]]:
@@ -37,6 +39,8 @@ def find_corrections(session: Session, words: Sequence[str]) -> dict[str, dict[s
 
 def find_respacings(session: Session, words: Sequence[str]) -> list[list[str]]:
     """Return `words` with one space removed ("north bridge") or added ("lanecove")."""
+    if len(words) > MAX_RESPACED_WORD_COUNT:
+        return []
     joins = [(index, 2, [words[index] + words[index + 1]]) for index in range(len(words) - 1)]
     splits = [
         (index, 1, [word[:offset], word[offset:]])
