@@ -8,6 +8,8 @@ import { ignoreError } from "@/lib/ignore-error";
 
 import type { TokenStore } from "./token-store";
 
+export type ExpiryCause = "tokens_missing" | "refresh_refused";
+
 interface AuthorizedClientOptions {
   riderId: string;
   api: PublicApi;
@@ -15,7 +17,7 @@ interface AuthorizedClientOptions {
   tokenStore: TokenStore;
   onRefreshed(): Promise<void>;
   /** Called when the rider must sign in again. */
-  onExpired(): void;
+  onExpired(cause: ExpiryCause): void;
 }
 
 /** Sends requests with the access token of one rider, and refreshes it after a 401. */
@@ -69,7 +71,9 @@ export class AuthorizedClient {
 
   private async readOwnTokens(): Promise<TokenResponse> {
     const tokens = await this.options.tokenStore.readTokens();
-    if (tokens?.user_id !== this.options.riderId) this.throwSessionExpired();
+    if (tokens?.user_id !== this.options.riderId) {
+      this.throwSessionExpired("tokens_missing");
+    }
     return tokens;
   }
 
@@ -78,16 +82,23 @@ export class AuthorizedClient {
     const previous = await this.readOwnTokens();
     const next = await api
       .refreshTokens(previous.refresh_token)
-      .catch((error) => this.throwRefreshError(error));
+      .catch((error) => this.throwRefreshError(error, previous));
     this.accessToken = next.access_token;
     // If this write fails, `previous` stays valid, because its successor is never used.
     await tokenStore.replaceTokens(previous, next).catch(ignoreError);
     await onRefreshed();
   }
 
-  private throwRefreshError(error: unknown): never {
+  private async throwRefreshError(
+    error: unknown,
+    sentTokens: TokenResponse,
+  ): Promise<never> {
     if (getErrorCode(error) === "invalid_refresh_token") {
-      this.throwSessionExpired();
+      // The rider may have signed in again during the request.
+      const { refresh_token } = await this.readOwnTokens();
+      if (refresh_token === sentTokens.refresh_token) {
+        this.throwSessionExpired("refresh_refused");
+      }
     }
     // A proxy's 4xx for the refresh must not be taken as a refusal of the caller's request.
     if (isRefusal(error)) {
@@ -96,9 +107,9 @@ export class AuthorizedClient {
     throw error;
   }
 
-  private throwSessionExpired(): never {
+  private throwSessionExpired(cause: ExpiryCause): never {
     const { riderId, onExpired } = this.options;
-    onExpired();
+    onExpired(cause);
     throw new ApiError(
       "session_expired",
       `riderId=${riderId} has no valid refresh token`,

@@ -19,17 +19,17 @@ export class DeletionMarker {
     this.key = getDevicePath(`pending-deletions/${riderId}`);
   }
 
-  async load(): Promise<void> {
+  async loadMarker(): Promise<void> {
     const value = await this.keyValueStore.getItem(this.key).catch(ignoreError);
     this.isSet = value !== null;
   }
 
-  async set(): Promise<void> {
+  async setMarker(): Promise<void> {
     this.isSet = true;
     await this.keyValueStore.setItem(this.key, "true").catch(ignoreError);
   }
 
-  async clear(): Promise<void> {
+  async clearMarker(): Promise<void> {
     if (!this.isSet) return;
     this.isSet = false;
     await this.keyValueStore.removeItem(this.key).catch(ignoreError);

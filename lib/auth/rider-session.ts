@@ -3,12 +3,11 @@ import type { SendRequest } from "@/lib/api/http-client";
 import type { PublicApi } from "@/lib/api/public-api";
 import { createRiderApi, type RiderApi } from "@/lib/api/rider-api";
 import type { DeviceStatusStore } from "@/lib/device/device-status-store";
-import { ignoreError } from "@/lib/ignore-error";
 import type { DeviceServices } from "@/lib/services";
 import { RiderStorage } from "@/lib/sync/rider-storage";
 import { SyncQueue } from "@/lib/sync/sync-queue";
 
-import { AuthorizedClient } from "./authorized-client";
+import { AuthorizedClient, type ExpiryCause } from "./authorized-client";
 import { DeletionMarker } from "./deletion-marker";
 import { createRider, type Rider, type RiderIdentity } from "./rider";
 import type { TokenStore } from "./token-store";
@@ -38,6 +37,7 @@ export class RiderSession {
   readonly deletionMarker: DeletionMarker;
   private readonly client: AuthorizedClient;
   private readonly api: RiderApi;
+  private isAccountDeleted = false;
 
   constructor(private readonly options: RiderSessionOptions) {
     const { services, identity, api, sendRequest, tokenStore } = options;
@@ -51,8 +51,8 @@ export class RiderSession {
       api,
       sendRequest,
       tokenStore,
-      onRefreshed: () => this.deletionMarker.clear(),
-      onExpired: () => this.handleExpiry(),
+      onRefreshed: () => this.deletionMarker.clearMarker(),
+      onExpired: (cause) => this.handleExpiry(cause),
     });
     this.api = createRiderApi((config) => this.client.sendRequest(config));
     const context = {
@@ -66,14 +66,14 @@ export class RiderSession {
 
   async open(): Promise<void> {
     await Promise.all([
-      this.deletionMarker.load(),
+      this.deletionMarker.loadMarker(),
       this.rider.sync.loadLocalData(),
     ]);
   }
 
   /** Aborts the rider's requests, and resolves when their last write has finished. */
   close(): Promise<void> {
-    this.rider.sync.stop();
+    this.rider.sync.stopSyncing();
     this.client.close();
     return this.storage.close();
   }
@@ -83,20 +83,23 @@ export class RiderSession {
     try {
       // With a new refresh token, a later refusal of it cannot be an ordinary expiry.
       await this.client.refreshTokens();
-      await this.deletionMarker.set();
+      await this.deletionMarker.setMarker();
       await this.api.deleteAccount();
     } catch (error) {
-      if (!this.deletionMarker.isSet) throw error;
-      if (getErrorCode(error) === "session_expired") return;
+      if (this.isAccountDeleted) return;
       // The outcome is unknown. Sync retries until it reaches the server, which reveals it.
-      void this.rider.sync.syncNow();
+      if (this.deletionMarker.isSet) void this.rider.sync.syncNow();
       throw error;
     }
   }
 
-  private handleExpiry(): void {
-    this.rider.sync.stop();
-    if (this.deletionMarker.isSet) this.options.onAccountDeleted();
-    else this.options.onExpired();
+  private handleExpiry(cause: ExpiryCause): void {
+    this.rider.sync.stopSyncing();
+    if (cause === "refresh_refused" && this.deletionMarker.isSet) {
+      this.isAccountDeleted = true;
+      this.options.onAccountDeleted();
+    } else {
+      this.options.onExpired();
+    }
   }
 }

@@ -98,7 +98,7 @@ export class SessionManager {
     }
     const identity = parseStoredJson<RiderIdentity>(identityText);
     if (identity?.id) {
-      this.publishRider(await this.openSession(identity));
+      this.publishSession(await this.openSession(identity));
     } else {
       // The keychain survives a reinstall, so it may hold a previous installation's tokens.
       void this.discardTokens();
@@ -110,17 +110,18 @@ export class SessionManager {
     await this.tokenStore.writeTokens(tokens);
     await this.keyValueStore.setItem(IDENTITY_KEY, JSON.stringify(identity));
 
-    let rider = this.session?.rider;
-    if (rider?.id !== identity.id) {
+    let { session } = this;
+    if (session?.rider.id !== identity.id) {
       await this.closeSession();
-      rider = await this.openSession(identity);
-      // The first screen after sign-in needs to know a new rider from a returning one.
-      await rider.profile.pullPage().catch(ignoreError);
+      session = await this.openSession(identity);
+      // The first screen after sign-in must distinguish a new rider from a returning one.
+      await session.rider.profile.pullPage().catch(ignoreError);
     }
-    this.publishRider(rider);
+    await session.deletionMarker.clearMarker();
+    this.publishSession(session);
   }
 
-  private async openSession(identity: RiderIdentity): Promise<Rider> {
+  private async openSession(identity: RiderIdentity): Promise<RiderSession> {
     const session: RiderSession = new RiderSession({
       ...this.dependencies,
       identity,
@@ -133,12 +134,12 @@ export class SessionManager {
     });
     await session.open();
     this.session = session;
-    return session.rider;
+    return session;
   }
 
-  private publishRider(rider: Rider): void {
+  private publishSession({ rider }: RiderSession): void {
     this.store.setState({ rider, isExpired: false });
-    rider.sync.start();
+    rider.sync.startSyncing();
   }
 
   private async closeSession(): Promise<void> {
@@ -165,7 +166,7 @@ export class SessionManager {
         await this.keyValueStore.removeItem(IDENTITY_KEY);
         await this.discardTokens();
       }
-      await session.deletionMarker.clear();
+      await session.deletionMarker.clearMarker();
     });
   }
 

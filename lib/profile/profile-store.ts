@@ -86,6 +86,10 @@ export class ProfileStore implements SyncedStore {
   }
 
   private async writeProfile(stored: StoredProfile): Promise<void> {
+    const isUnchanged =
+      shallow(stored.serverCopy, this.stored.serverCopy) &&
+      stored.unsentUpdate === this.stored.unsentUpdate;
+    if (isUnchanged) return;
     await this.context.storage.writeValue("profile", stored);
     this.publishProfile(stored);
   }

@@ -45,6 +45,8 @@ function compareNewestFirst(first: RideSummary, second: RideSummary): number {
 export class LocalRides {
   readonly store = createStore<RidesState>(() => ({ summaries: [] }));
   private readonly ridesInMemory = new Map<string, SavedRide>();
+  /** The rides whose summary was unreadable at launch. */
+  private readonly unreadableIds = new Set<string>();
 
   constructor(private readonly storage: RiderStorage) {}
 
@@ -54,19 +56,25 @@ export class LocalRides {
   ): Promise<{ unreadableCount: number }> {
     const stored = await this.storage.readCollection<RideSummary>("rides");
     const summaries: RideSummary[] = [];
-    let unreadableCount = 0;
     for (const [rideId, summary] of stored) {
       if (isDeleted(rideId)) continue;
       if (summary?.id === rideId) {
         summaries.push(summary);
       } else {
-        unreadableCount += 1;
+        this.unreadableIds.add(rideId);
         const ride = await this.readRideFile(rideId);
         if (ride) summaries.push(summarizeRide(ride));
       }
     }
     this.store.setState({ summaries: summaries.sort(compareNewestFirst) });
-    return { unreadableCount };
+    return { unreadableCount: this.unreadableIds.size };
+  }
+
+  /** Returns true also for a ride that is stored but unreadable. */
+  hasRide(rideId: string): boolean {
+    return (
+      this.unreadableIds.has(rideId) || this.getSummary(rideId) !== undefined
+    );
   }
 
   getSummary(rideId: string): RideSummary | undefined {
@@ -104,6 +112,7 @@ export class LocalRides {
       this.store.setState({ summaries: this.listSummariesExcept(rideId) });
     }
     this.ridesInMemory.delete(rideId);
+    this.unreadableIds.delete(rideId);
     await this.storage.removeValue(getSummaryName(rideId));
     await this.storage.removeFile(getFileName(rideId));
   }

@@ -33,9 +33,8 @@ export class RideStore implements SyncedStore {
       if (this.isDeletionQueued(newRide.id)) return;
       const ride = this.createSavedRide(newRide);
       const summary = this.localRides.getSummary(ride.id);
-      if (summary) return this.writeTitle(summary, ride.title);
-      await this.context.queue.enqueueChange({ kind: "ride", id: ride.id });
-      await this.localRides.writeRide(ride);
+      if (summary) await this.writeTitle(summary, ride.title);
+      else await this.writeNewRide(ride);
     });
   }
 
@@ -70,38 +69,37 @@ export class RideStore implements SyncedStore {
   }
 
   /** Resolves to the ride with its track, or to null if it is deleted or its file is unreadable. */
-  loadRide(rideId: string): Promise<SavedRide | null> {
-    return this.localRides.readRide(rideId);
+  async loadRide(rideId: string): Promise<SavedRide | null> {
+    const ride = await this.localRides.readRide(rideId);
+    // A pull from the beginning replaces the unreadable file.
+    if (!ride && this.localRides.getSummary(rideId)) this.cursor = 0;
+    return ride;
   }
 
   async loadRecords(): Promise<void> {
     const { unreadableCount } = await this.localRides.loadSummaries((rideId) =>
       this.isDeletionQueued(rideId),
     );
-    // With the cursor left at 0, the next pull replaces the unreadable summaries.
-    if (unreadableCount > 0) return;
-    const { storage } = this.context;
+    const { queue, storage } = this.context;
+    // With the cursor left at 0, the next pull restores whatever was unreadable.
+    if (unreadableCount > 0 || queue.hasRecoveredEntry) return;
     const stored = await storage.readValue<{ cursor: number }>(CURSOR_NAME);
     this.cursor = stored?.cursor ?? 0;
   }
 
   async pushChange({ id: rideId, isDeletion }: Change): Promise<void> {
-    const { api, storage } = this.context;
+    const { storage } = this.context;
     const ride = await storage.withWriteLock(() => this.prepareUpload(rideId));
-    if (isDeletion) await api.deleteRide(rideId);
+    if (isDeletion) await this.uploadDeletion(rideId);
     else if (ride) await this.uploadRide(ride);
   }
 
   async pullPage(): Promise<{ hasMore: boolean }> {
-    const { api, storage } = this.context;
-    const page = await api.listRides(this.cursor);
+    const page = await this.context.api.listRides(this.cursor);
     for (const ride of page.rides) await this.applyServerCopy(ride);
     for (const rideId of page.deleted_ids) await this.applyDeletion(rideId);
     // The cursor is written last, so that a kill repeats the page.
-    await storage.withWriteLock(() =>
-      storage.writeValue(CURSOR_NAME, { cursor: page.cursor }),
-    );
-    this.cursor = page.cursor;
+    if (page.cursor !== this.cursor) await this.writeCursor(page.cursor);
     return { hasMore: page.has_more };
   }
 
@@ -118,6 +116,16 @@ export class RideStore implements SyncedStore {
     return entry?.isDeletion === true;
   }
 
+  private async writeNewRide(ride: SavedRide): Promise<void> {
+    await this.context.queue.enqueueChange({ kind: "ride", id: ride.id });
+    try {
+      await this.localRides.writeRide(ride);
+    } catch (error) {
+      await this.removeRideAndEntry(ride.id).catch(ignoreError);
+      throw error;
+    }
+  }
+
   private async writeTitle(summary: RideSummary, title: string): Promise<void> {
     if (title === summary.title) return;
     const { clock, queue } = this.context;
@@ -131,7 +139,7 @@ export class RideStore implements SyncedStore {
 
   /** Resolves to the ride. If it does not exist, removes what an interrupted save or deletion left of it. */
   private async prepareUpload(rideId: string): Promise<SavedRide | null> {
-    if (!this.localRides.getSummary(rideId)) {
+    if (!this.localRides.hasRide(rideId)) {
       await this.localRides.removeRide(rideId);
       return null;
     }
@@ -153,6 +161,23 @@ export class RideStore implements SyncedStore {
     }
   }
 
+  private async uploadDeletion(rideId: string): Promise<void> {
+    try {
+      await this.context.api.deleteRide(rideId);
+    } catch (error) {
+      // The id belongs to another account, so this rider has nothing left to delete.
+      if (getErrorCode(error) !== "not_found") throw error;
+    }
+  }
+
+  private async writeCursor(cursor: number): Promise<void> {
+    const { storage } = this.context;
+    await storage.withWriteLock(() =>
+      storage.writeValue(CURSOR_NAME, { cursor }),
+    );
+    this.cursor = cursor;
+  }
+
   /** A queued deletion wins, then the later `updated_at`, then the server. */
   private applyServerCopy(serverCopy: SavedRide): Promise<void> {
     const { queue, storage } = this.context;
@@ -171,10 +196,12 @@ export class RideStore implements SyncedStore {
   }
 
   private applyDeletion(rideId: string): Promise<void> {
-    const { queue, storage } = this.context;
-    return storage.withWriteLock(async () => {
-      await this.localRides.removeRide(rideId);
-      await queue.removeEntry({ kind: "ride", id: rideId });
-    });
+    const { storage } = this.context;
+    return storage.withWriteLock(() => this.removeRideAndEntry(rideId));
+  }
+
+  private async removeRideAndEntry(rideId: string): Promise<void> {
+    await this.localRides.removeRide(rideId);
+    await this.context.queue.removeEntry({ kind: "ride", id: rideId });
   }
 }

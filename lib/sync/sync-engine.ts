@@ -67,7 +67,7 @@ export class SyncEngine {
   }
 
   /** Syncs now, on reconnecting and on entering the foreground, and pushes after each local change. */
-  start(): void {
+  startSyncing(): void {
     this.subscriptions ??= [
       this.queue.store.subscribe((state, previous) => {
         if (state.lastSequence > previous.lastSequence) {
@@ -83,7 +83,7 @@ export class SyncEngine {
     this.requestSync();
   }
 
-  stop(): void {
+  stopSyncing(): void {
     this.subscriptions?.forEach((unsubscribe) => unsubscribe());
     this.subscriptions = null;
     this.pushTask.cancelRetry();

@@ -32,6 +32,9 @@ export const EMPTY_QUEUE_STATE: SyncQueueState = {
   lastSequence: 0,
 };
 
+// Enqueued entries start at 1.
+const RECOVERED_SEQUENCE = 0;
+
 function getEntryKey({ kind, id }: Change): string {
   return `${kind}/${id}`;
 }
@@ -42,7 +45,7 @@ function recoverEntry(key: string): QueueEntry {
   return {
     kind: key.slice(0, separatorIndex) as RecordKind,
     id: key.slice(separatorIndex + 1),
-    sequence: 0,
+    sequence: RECOVERED_SEQUENCE,
     isRefused: false,
   };
 }
@@ -71,6 +74,8 @@ export function countRefusedChanges(state: SyncQueueState): number {
 /** The durable, ordered list of unsent changes. A caller that changes it must hold the write lock. */
 export class SyncQueue {
   readonly store = createStore(() => EMPTY_QUEUE_STATE);
+  /** True if an entry was unreadable at launch, and was rebuilt from its key. */
+  hasRecoveredEntry = false;
 
   constructor(private readonly storage: RiderStorage) {}
 
@@ -83,6 +88,7 @@ export class SyncQueue {
       entries: new Map(entries.map((entry) => [getEntryKey(entry), entry])),
       lastSequence: entries.at(-1)?.sequence ?? 0,
     });
+    this.hasRecoveredEntry = entries[0]?.sequence === RECOVERED_SEQUENCE;
   }
 
   getEntry(record: Change): QueueEntry | undefined {

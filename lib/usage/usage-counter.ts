@@ -33,7 +33,9 @@ export class UsageCounter {
     deviceStatus: DeviceStatusStore,
   ) {
     this.handleDeviceStatus(deviceStatus.getState());
-    deviceStatus.subscribe((status) => this.handleDeviceStatus(status));
+    deviceStatus.subscribe((status, previous) =>
+      this.handleDeviceStatus(status, previous),
+    );
   }
 
   countEvent(event: UsageEvent): void {
@@ -43,18 +45,24 @@ export class UsageCounter {
   }
 
   /** Reports on a change of device status, so that a request's time does not reveal an event's. */
-  private handleDeviceStatus({ isForeground, isOnline }: DeviceStatus): void {
-    const timeMs = this.services.clock.getTimeMs();
-    const intervalMs = Math.abs(timeMs - this.lastOpeningTimeMs);
-    if (isForeground && intervalMs >= MIN_OPENING_INTERVAL_MS) {
-      this.lastOpeningTimeMs = timeMs;
-      this.countEvent("app_opened");
-    }
-    if (isOnline) {
+  private handleDeviceStatus(
+    status: DeviceStatus,
+    previous?: DeviceStatus,
+  ): void {
+    if (status.isForeground && !previous?.isForeground) this.countOpening();
+    if (status.isOnline) {
       this.reportLock
         .runExclusive(() => this.reportCounts())
         .catch(ignoreError);
     }
+  }
+
+  private countOpening(): void {
+    const timeMs = this.services.clock.getTimeMs();
+    const intervalMs = Math.abs(timeMs - this.lastOpeningTimeMs);
+    if (intervalMs < MIN_OPENING_INTERVAL_MS) return;
+    this.lastOpeningTimeMs = timeMs;
+    this.countEvent("app_opened");
   }
 
   private async reportCounts(): Promise<void> {
