@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const APPLICATION_ID = "au.wattleway.app";
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 const config: ExpoConfig = {
   name: "Wattleway",
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
   },
   android: {
     package: APPLICATION_ID,
@@ -23,8 +25,15 @@ const config: ExpoConfig = {
       backgroundColor: "#006B4F",
     },
   },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // Google sign-in needs no plugin on Android: its plugin only configures Firebase and iOS.
+    "expo-apple-authentication",
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY },
+    ],
     [
       "expo-splash-screen",
       {

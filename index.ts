@@ -11,7 +11,9 @@ import { lifecycle } from "@/lib/native/lifecycle";
 import { defineLocationService } from "@/lib/native/location";
 import { selectMapView } from "@/lib/native/map/select-map-view";
 import { secureStore } from "@/lib/native/secure-store";
+import { selectPlatformSignIn } from "@/lib/native/sign-in/select-platform-sign-in";
 import { speech } from "@/lib/native/speech";
+import { systemAppearance } from "@/lib/native/system-appearance";
 import { systemSettings } from "@/lib/native/system-settings";
 
 import { version } from "./package.json";
@@ -29,8 +31,12 @@ registerApp({
   lifecycle,
   // Defines the background task, which also runs in a process that mounts no screen.
   location: defineLocationService(),
+  platformSignIn: selectPlatformSignIn(
+    process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+  ),
   secureStore,
   speech,
+  systemAppearance,
   systemSettings,
   MapView: selectMapView(),
   WindowFrame: Fragment,

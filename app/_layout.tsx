@@ -6,6 +6,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useIsAppReady } from "@/hooks/use-is-app-ready";
 import { useServices } from "@/hooks/use-services";
+import { useSystemAppearance } from "@/hooks/use-system-appearance";
 import { useTheme } from "@/hooks/use-theme";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/crash-screen";
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
   const { WindowFrame } = useServices();
   const { colors, scheme } = useTheme();
   const isReady = useIsAppReady();
+  useSystemAppearance();
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.page);

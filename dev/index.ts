@@ -5,6 +5,7 @@ import { version } from "@/package.json";
 
 import { FakeHaptics } from "./fakes/fake-haptics";
 import { FakeKeepAwake } from "./fakes/fake-keep-awake";
+import { FakeSystemAppearance } from "./fakes/fake-system-appearance";
 import { FakeSystemSettings } from "./fakes/fake-system-settings";
 import { browserFileStore } from "./preview/browser-file-store";
 import { BrowserKeyValueStore } from "./preview/browser-key-value-store";
@@ -20,6 +21,7 @@ import {
   sendPreviewRequest,
 } from "./preview/preview-network";
 import { PreviewWindowFrame } from "./preview/preview-window-frame";
+import { previewPlatformSignIn } from "./preview/test-login-controls";
 
 const core = registerApp({
   appVersion: version,
@@ -33,8 +35,10 @@ const core = registerApp({
   keyValueStore: new BrowserKeyValueStore("storage/"),
   lifecycle: previewLifecycle,
   location: previewLocation,
+  platformSignIn: previewPlatformSignIn,
   secureStore: new BrowserKeyValueStore("keychain/"),
   speech: previewSpeech,
+  systemAppearance: new FakeSystemAppearance(),
   systemSettings: new FakeSystemSettings(),
   MapView: PreviewMapView,
   WindowFrame: PreviewWindowFrame,

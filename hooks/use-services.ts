@@ -5,12 +5,15 @@ import {
   use,
 } from "react";
 
-import type { MapViewProps } from "@/lib/map/map-view-props";
+import type { PlatformSignInService } from "@/lib/account/platform-sign-in";
+import type { MapViewComponent } from "@/lib/map/map-view-props";
 import type { DeviceServices } from "@/lib/services";
 
 /** Everything that an entry point passes in: the device's services, and the views that differ by host. */
 export interface Services extends DeviceServices {
-  MapView: ComponentType<MapViewProps>;
+  /** Null if this build has no Apple or Google sign-in. */
+  platformSignIn: PlatformSignInService | null;
+  MapView: MapViewComponent;
   /** Wraps all screens, inside the theme and safe-area providers. */
   WindowFrame: ComponentType<PropsWithChildren>;
 }

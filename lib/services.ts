@@ -1,5 +1,6 @@
 import type { CreateAxiosDefaults } from "axios";
 
+import type { ColorScheme } from "@/constants/theme";
 import type { LocationService } from "@/lib/location/location-service";
 
 /** The subset of AsyncStorage that the app uses. */
@@ -63,6 +64,11 @@ export interface KeepAwakeService {
   setEnabled(isEnabled: boolean): void;
 }
 
+export interface SystemAppearanceService {
+  /** Sets the scheme of the app's system dialogs and keyboard. Null follows the device. */
+  overrideScheme(scheme: ColorScheme | null): void;
+}
+
 export interface SystemSettingsService {
   openAppSettings(): Promise<void>;
   /** Opens the page with the device-wide location switch. */
@@ -86,5 +92,6 @@ export interface DeviceServices {
   location: LocationService;
   secureStore: SecureStore;
   speech: SpeechService;
+  systemAppearance: SystemAppearanceService;
   systemSettings: SystemSettingsService;
 }

@@ -7,6 +7,7 @@ import { GpsControls } from "./gps/gps-controls";
 import { PlaybackControls } from "./gps/playback-controls";
 import { FRAMED_MIN_WINDOW_WIDTH } from "./preview-window-frame";
 import { ServerControls } from "./server-controls";
+import { TestLoginControls } from "./test-login-controls";
 
 /** Renders the controls beside the phone, in a React root of their own. */
 export function mountPreviewControls(core: AppCore): void {
@@ -18,6 +19,7 @@ export function mountPreviewControls(core: AppCore): void {
     <details open={window.innerWidth >= FRAMED_MIN_WINDOW_WIDTH}>
       <summary>Preview controls</summary>
       <ServerControls />
+      <TestLoginControls />
       <GpsControls />
       <PlaybackControls routeAttachment={core.routeAttachment} />
       <DeviceControls />

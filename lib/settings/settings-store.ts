@@ -1,3 +1,4 @@
+import type { Units } from "@/lib/format/measurements";
 import type { KeyValueStore } from "@/lib/services";
 import {
   createPersistedStore,
@@ -10,6 +11,8 @@ export type Appearance = "system" | "light" | "dark";
 /** Preferences of the device. They apply to guests too and are never synced. */
 export interface Settings {
   appearance: Appearance;
+  /** A signed-in rider's units are in their profile. */
+  guestUnits: Units;
   isVoiceEnabled: boolean;
 }
 
@@ -23,6 +26,7 @@ export function createSettingsStore(
     getDevicePath("settings"),
     {
       appearance: "system",
+      guestUnits: "km",
       isVoiceEnabled: true,
     },
   );

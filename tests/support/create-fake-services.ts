@@ -7,6 +7,7 @@ import { FakeKeepAwake } from "@/dev/fakes/fake-keep-awake";
 import { FakeKeyValueStore } from "@/dev/fakes/fake-key-value-store";
 import { FakeLocationService } from "@/dev/fakes/fake-location-service";
 import { FakeSpeech } from "@/dev/fakes/fake-speech";
+import { FakeSystemAppearance } from "@/dev/fakes/fake-system-appearance";
 import { FakeSystemSettings } from "@/dev/fakes/fake-system-settings";
 
 import { FakeApi } from "./fake-api";
@@ -26,8 +27,10 @@ export function createFakeServices(overrides = {}) {
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeBooleanSource(),
     location: new FakeLocationService(),
+    platformSignIn: null,
     secureStore: new FakeKeyValueStore(),
     speech: new FakeSpeech(),
+    systemAppearance: new FakeSystemAppearance(),
     systemSettings: new FakeSystemSettings(),
     ...overrides,
   };
