@@ -7,6 +7,7 @@ import {
   type ProfileState,
 } from "@/lib/profile/profile-store";
 
+import { useAppCore } from "./use-app-core";
 import { useRider } from "./use-rider";
 
 const GUEST_STORE = createStore(() => INITIAL_PROFILE_STATE);
@@ -20,8 +21,15 @@ export function useProfile(): ProfileFields {
   return useProfileState((state) => state.profile);
 }
 
+/** Returns the units of the rider's profile, or those that a guest has chosen on this device. */
 export function useUnits(): Units {
-  return useProfileState((state) => state.profile.units);
+  const rider = useRider();
+  const riderUnits = useProfileState((state) => state.profile.units);
+  const guestUnits = useStore(
+    useAppCore().settings,
+    (settings) => settings.guestUnits,
+  );
+  return rider ? riderUnits : guestUnits;
 }
 
 /** Returns true only if the rider is known never to have chosen an ability, on any phone. */

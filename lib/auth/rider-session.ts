@@ -1,4 +1,3 @@
-import { getErrorCode } from "@/lib/api/api-error";
 import type { SendRequest } from "@/lib/api/http-client";
 import type { PublicApi } from "@/lib/api/public-api";
 import { createRiderApi, type RiderApi } from "@/lib/api/rider-api";
