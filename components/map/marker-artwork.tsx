@@ -3,9 +3,9 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { useTheme } from "@/hooks/use-theme";
 import type { MarkerArtworkProps } from "@/lib/map/map-view-props";
+import { MARKER_SIZE } from "@/lib/map/markers";
 
-const SIZE = 56;
-const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
+const VIEW_BOX = `${-MARKER_SIZE / 2} ${-MARKER_SIZE / 2} ${MARKER_SIZE} ${MARKER_SIZE}`;
 
 const ARROW_PATH = "M0 -8.5L6.5 7L0 3.8L-6.5 7Z";
 const FLAG_OUTLINE_PATH = "M-5 7V-6H6V2.1H-5";
@@ -18,7 +18,7 @@ export function MarkerArtwork({
   rotationDegrees,
 }: MarkerArtworkProps): ReactNode {
   return (
-    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+    <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox={VIEW_BOX}>
       {kind === "position" && (
         <PositionShape rotationDegrees={rotationDegrees} />
       )}

@@ -58,6 +58,7 @@ export interface MapViewProps {
   /** Applied when its identity or `padding` changes. Null leaves the map where the rider moved it. */
   camera: MapCamera | null;
   padding: MapPadding;
+  /** If false, `AppMap` lets no touch reach the map, so that a scroll view around it scrolls. */
   isInteractive: boolean;
   onLongPress?: (point: LatLon) => void;
   /** Called when a gesture moves the map, and never for a change of `camera`. */
@@ -65,3 +66,8 @@ export interface MapViewProps {
 }
 
 export type SizedMapViewProps = MapViewProps & { size: MapSize };
+
+export type MapViewComponent = React.ComponentType<MapViewProps> & {
+  /** Height of the area above the bottom padding that holds the map provider's logo and legal link. */
+  logoHeight?: number;
+};

@@ -1,6 +1,5 @@
 import { DEFAULT_CAMERA } from "@/lib/map/cameras";
 import type { MapViewProps, SizedMapViewProps } from "@/lib/map/map-view-props";
-import { useIsFocused } from "expo-router";
 import type { Map as MapLibreMap } from "maplibre-gl";
 import { type ReactNode, useRef } from "react";
 
@@ -16,17 +15,13 @@ const UPDATE_INTERVAL_MS = 300;
 
 /** The browser preview's map, drawn by MapLibre. */
 export function PreviewMapView({ size, ...props }: MapViewProps): ReactNode {
-  return size && <MapCanvas key={props.theme.scheme} {...props} size={size} />;
+  return size && <MapCanvas {...props} size={size} />;
 }
 
 function MapCanvas(props: SizedMapViewProps): ReactNode {
   const { theme, camera, size, padding, isInteractive } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const drawnProps = useThrottledValue(
-    props,
-    UPDATE_INTERVAL_MS,
-    useIsFocused(),
-  );
+  const drawnProps = useThrottledValue(props, UPDATE_INTERVAL_MS);
   const { map, isIdle } = useMapLibreMap(
     containerRef,
     theme,
@@ -38,7 +33,7 @@ function MapCanvas(props: SizedMapViewProps): ReactNode {
       ref={containerRef}
       data-map-idle={isIdle}
       inert={!isInteractive}
-      style={{ position: "absolute", inset: 0 }}
+      style={{ position: "absolute", inset: 0, isolation: "isolate" }}
     >
       {map && <MapContent {...drawnProps} map={map} />}
     </div>

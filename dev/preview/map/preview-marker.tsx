@@ -1,4 +1,5 @@
 import type { MapMarker, MapViewProps } from "@/lib/map/map-view-props";
+import { MARKER_KINDS } from "@/lib/map/markers";
 import { type Map as MapLibreMap, Marker } from "maplibre-gl";
 import { type ReactNode, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
@@ -12,7 +13,7 @@ function createMapLibreMarker(kind: MapMarker["kind"]): Marker {
   const element = document.createElement("div");
   element.dataset.mapMarker = kind;
   element.ariaHidden = "true";
-  element.style.cssText = "display: flex; pointer-events: none";
+  element.style.cssText = `display: flex; pointer-events: none; z-index: ${MARKER_KINDS.indexOf(kind)}`;
   return new Marker({ element, rotationAlignment: "map" });
 }
 

@@ -1,5 +1,5 @@
 import { toPosition } from "@/lib/geo/coordinates";
-import { isLineUnchanged } from "@/lib/map/line-comparison";
+import { isLineUnchanged, selectDrawableLines } from "@/lib/map/lines";
 import type { MapLine } from "@/lib/map/map-view-props";
 import type { Feature } from "geojson";
 import type { GeoJSONSource, Map as MapLibreMap } from "maplibre-gl";
@@ -24,7 +24,7 @@ export function useMapLines(map: MapLibreMap, lines: readonly MapLine[]): void {
 
   useEffect(() => {
     const drawnLines = drawnLinesRef.current;
-    const nextLines = lines.filter(({ points }) => points.length > 1);
+    const nextLines = selectDrawableLines(lines);
     const nextIds = new Set(nextLines.map(({ id }) => id));
     const remove = drawnLines
       .map(({ id }) => id)

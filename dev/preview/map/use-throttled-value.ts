@@ -1,17 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 
-/** Returns `value`, updated at most once every `intervalMs`, and only while `isEnabled`. */
+/** Returns `value`, updated at most once every `intervalMs`. */
 export function useThrottledValue<Value>(
   value: Value,
   intervalMs: number,
-  isEnabled: boolean,
 ): Value {
   const [throttledValue, setThrottledValue] = useState(value);
   const nextUpdateTimeMsRef = useRef(0);
 
   useEffect(() => {
-    if (!isEnabled) return;
-
     function updateValue(): void {
       nextUpdateTimeMsRef.current = performance.now() + intervalMs;
       setThrottledValue(value);
@@ -21,7 +18,7 @@ export function useThrottledValue<Value>(
     if (delayMs <= 0) return updateValue();
     const timeoutId = setTimeout(updateValue, delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, intervalMs, isEnabled]);
+  }, [value, intervalMs]);
 
   return throttledValue;
 }

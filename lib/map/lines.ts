@@ -12,3 +12,8 @@ export function isLineUnchanged(
     line.width === previousLine.width
   );
 }
+
+/** Omits lines with fewer than two points, such as a track segment that has just started. */
+export function selectDrawableLines(lines: readonly MapLine[]): MapLine[] {
+  return lines.filter(({ points }) => points.length > 1);
+}
