@@ -5,8 +5,11 @@ import {
   createDeviceStatusStore,
   type DeviceStatusStore,
 } from "@/lib/device/device-status-store";
+import { Guidance } from "@/lib/guidance/guidance";
 import { RouteAttachment } from "@/lib/guidance/route-attachment";
 import { LocationMonitor } from "@/lib/location/location-monitor";
+import { Recorder } from "@/lib/recording/recorder";
+import { startRideWatchdog } from "@/lib/recording/ride-watchdog";
 import type { DeviceServices } from "@/lib/services";
 import {
   createSettingsStore,
@@ -18,7 +21,9 @@ import { UsageCounter } from "@/lib/usage/usage-counter";
 export interface AppCore {
   api: PublicApi;
   deviceStatus: DeviceStatusStore;
+  guidance: Guidance;
   location: LocationMonitor;
+  recorder: Recorder;
   routeAttachment: RouteAttachment;
   session: SessionManager;
   settings: SettingsStore;
@@ -41,17 +46,31 @@ export function createAppCore(services: DeviceServices): AppCore {
   const usage = new UsageCounter(services, api, deviceStatus);
   const location = new LocationMonitor(services, deviceStatus);
   const routeAttachment = new RouteAttachment(services.fileStore);
+  const recorder = new Recorder({ services, session, routeAttachment, usage });
+  startRideWatchdog(recorder, location, deviceStatus);
+  const guidance = new Guidance({
+    services,
+    api,
+    deviceStatus,
+    recorder,
+    routeAttachment,
+    session,
+    settings,
+  });
 
   return {
     api,
     deviceStatus,
+    guidance,
     location,
+    recorder,
     routeAttachment,
     session,
     settings,
     usage,
     ready: Promise.all([
       location.ready,
+      recorder.ready,
       routeAttachment.ready,
       session.ready,
       settings.ready,

@@ -13,7 +13,7 @@ export const METERS_PER_UNIT: Record<Units, number> = {
   km: 1000,
   mi: 1609.344,
 };
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_FOOT = 0.3048;
 
 // Constructing an Intl.NumberFormat is slow on Hermes, so each precision has one instance.
 const NUMBER_FORMATS = {
