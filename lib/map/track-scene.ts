@@ -1,6 +1,9 @@
 import type { Colors } from "@/constants/theme";
-import type { LatLon } from "@/lib/geo/coordinates";
-import { simplifyLine } from "@/lib/geo/simplify-line";
+import {
+  calculateBounds,
+  calculateDistanceMeters,
+  type LatLon,
+} from "@/lib/geo/coordinates";
 
 import { fitCameraToPoints } from "./cameras";
 import { addCasings } from "./casings";
@@ -8,7 +11,34 @@ import type { MapMarker, MapViewProps } from "./map-view-props";
 
 const TRACK_WIDTH = 4;
 const CASING_WIDTH = 7;
-const SIMPLIFY_TOLERANCE_METERS = 2;
+/** On a map that shows the whole track, this puts vertices about one point apart. */
+const VERTICES_PER_DIAGONAL = 400;
+
+function calculateDiagonalMeters(points: readonly LatLon[]): number {
+  const { south, west, north, east } = calculateBounds(points);
+  return calculateDistanceMeters(
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  );
+}
+
+/** Keeps both ends, and points at least `spacingMeters` apart. Unlike `simplifyLine`, it takes linear time. */
+function downsampleLine(
+  points: readonly LatLon[],
+  spacingMeters: number,
+): LatLon[] {
+  const keptPoints: LatLon[] = [];
+  points.forEach((point, index) => {
+    const previous = keptPoints.at(-1);
+    if (
+      !previous ||
+      index === points.length - 1 ||
+      calculateDistanceMeters(previous, point) >= spacingMeters
+    )
+      keptPoints.push(point);
+  });
+  return keptPoints;
+}
 
 /** Returns the start and destination markers of a line, or none if `points` is empty. */
 export function createEndMarkers(points: readonly LatLon[]): MapMarker[] {
@@ -26,13 +56,14 @@ export function createTrackScene(
   segments: readonly (readonly LatLon[])[],
   colors: Colors,
 ): Pick<MapViewProps, "lines" | "markers" | "camera"> {
+  const points = segments.flat();
+  const spacingMeters = calculateDiagonalMeters(points) / VERTICES_PER_DIAGONAL;
   const lines = segments.map((segment, index) => ({
     id: `track-${index}`,
-    points: simplifyLine(segment, SIMPLIFY_TOLERANCE_METERS),
+    points: downsampleLine(segment, spacingMeters),
     color: colors.accent,
     width: TRACK_WIDTH,
   }));
-  const points = lines.flatMap((line) => line.points);
 
   return {
     lines: addCasings(lines, {

@@ -9,7 +9,6 @@ import {
 } from "maplibre-gl";
 import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 
-
 import { createMapStyle, fetchHasBasemap } from "./map-style";
 import { toMapLibreZoom } from "./use-map-camera";
 

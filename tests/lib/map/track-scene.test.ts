@@ -23,6 +23,18 @@ test("draws each segment as its own line, above all casings", () => {
   ]);
 });
 
+test("reduces a long track to a few hundred vertices and keeps its end", () => {
+  const points = Array.from({ length: 30_000 }, (_, index) => ({
+    lat: -33.8,
+    lon: 150 + index / 20_000,
+  }));
+
+  const [line] = createTrackScene([points], colors).lines;
+
+  expect(line.points.length).toBeCloseTo(400, -2);
+  expect(line.points.at(-1)).toBe(points.at(-1));
+});
+
 test("gives every line a unique id", () => {
   const { lines } = createTrackScene(SEGMENTS, colors);
 
