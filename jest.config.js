@@ -17,6 +17,7 @@ function createProject(platform) {
     testMatch: ["<rootDir>/tests/{screens,native}/**/*.test.{ts,tsx}"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     setupFiles: ["<rootDir>/tests/support/jest-setup.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join("|")}))`,
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
