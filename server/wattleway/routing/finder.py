@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from itertools import product
 from queue import Empty, LifoQueue
 
 import numpy as np
@@ -31,10 +32,13 @@ class RouteFinder:
         components = network.edges["component"]
         if components[start[0].edge] != components[destination[0].edge]:
             return None
+        for (edge, start_fraction), (target_edge, target_fraction) in product(start, destination):
+            if edge == target_edge and start_fraction <= target_fraction:
+                return create_route(network, np.array([edge]), start, destination)
         graph = Graph(network.nodes, network.edges, network.edge_costs[index], profile)
         landmarks = Landmarks(network.landmark_costs[index], network.landmark_units[index])
         with self._acquire_workspace(penalized_routes) as workspace:
-            _, path = find_cheapest_path(graph, landmarks, workspace, start, destination)
+            path = find_cheapest_path(graph, landmarks, workspace, (start, destination))
         return create_route(network, path, start, destination)
 
     @contextmanager
@@ -54,7 +58,7 @@ class RouteFinder:
 
 def create_workspace(edge_count: int) -> Workspace:
     return Workspace(
-        labels=np.full(edge_count, np.inf, np.float32),
-        parents=np.empty(edge_count, np.int32),
+        labels=np.full((edge_count, 2), np.inf, np.float32),
+        parents=np.empty((edge_count, 2), np.int32),
         is_penalized=np.zeros(edge_count, bool),
     )

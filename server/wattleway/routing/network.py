@@ -15,11 +15,12 @@ from numpy.typing import NDArray
 
 from wattleway.routing.arrays import BoolArray, IndexArray, RecordArray, enumerate_ranges
 
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 
 # OpenStreetMap's own precision, so that a coordinate identifies a node.
 COORDINATE_UNITS_PER_DEGREE = 10_000_000
 EDGES_PER_BLOCK = 256
+LANDMARK_COUNT = 16
 # The component of an edge that is prohibited, or not connected to a usable network.
 NO_COMPONENT = -1
 NO_NAME = 0
@@ -59,7 +60,8 @@ NODE_DTYPE = np.dtype(
         # How many of the ways that meet here are busy roads, counting each side of the node.
         ("busy_arm_count", "i1"),
         ("has_signals", "?"),
-        # 1 for a two-way busy road; 0 where there is none, or signals or a zebra crossing stop it.
+        ("has_zebra_crossing", "?"),
+        # 1 for a two-way busy road; 0 where there is none, or signals control it.
         ("crossing_difficulty", "f4"),
     ],
     align=True,

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 # The stress of crossing, or turning right across, a two-way busy road with nothing to stop traffic.
-CROSSING_STRESS = 700.0
+CROSSING_STRESS = 1000.0
 
 
 class CostProfile(NamedTuple):

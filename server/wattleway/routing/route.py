@@ -65,7 +65,8 @@ class Route:
 
     @property
     def is_uncontrolled_crossing(self) -> BoolArray:
-        return self.traffic_conflicts >= CROSSING_CONFLICT
+        is_crossing = self.traffic_conflicts >= CROSSING_CONFLICT
+        return np.asarray(is_crossing & ~self.junctions["has_zebra_crossing"])
 
     @property
     def turn_angles(self) -> FloatArray:

@@ -1,7 +1,7 @@
 """Edge-based graph searches, compiled by numba.
 
-A search labels edges, not nodes, so that a turn can have a cost or be forbidden. The label of an
-edge is the cost at its start, after the turn onto it.
+A search labels edges, not nodes, so that a turn can have a cost or be forbidden. A label is the
+cost from the route's start to the edge's start, or from there to the target.
 
 numba's cache does not notice a change in another file, so functions that call each other stay in
 this module.
@@ -11,14 +11,20 @@ from heapq import heappop, heappush
 from typing import NamedTuple
 
 import numpy as np
-from numba import njit
 from numpy.typing import NDArray
 
 from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, RecordArray
-from wattleway.routing.network import EdgeFlag, RoadClass
+from wattleway.routing.compilation import compile_function, compile_inline
+from wattleway.routing.network import LANDMARK_COUNT, EdgeFlag, RoadClass
 from wattleway.routing.profiles import CROSSING_STRESS, CostProfile
 
 NO_EDGE = -1
+FORWARD, BACKWARD = 0, 1
+EDGE_BITS = 32
+EDGE_MASK = (1 << EDGE_BITS) - 1
+# Stays in each queue, and stops a search that has no edge left.
+SENTINEL_ENTRY = 1 << 61
+
 MAX_STRAIGHT_DEGREES = 25
 MIN_FULL_TURN_DEGREES = 60
 MIN_SHARP_TURN_DEGREES = 135
@@ -26,7 +32,8 @@ MIN_SIDE_TURN_DEGREES = 45
 # Joining a busy road needs a gap in the near stream of traffic only.
 MERGE_CONFLICT = 0.4
 CROSSING_CONFLICT = 1.0
-PENALTY_FACTOR = 1.35
+# The extra cost of an edge that a search for an alternative should avoid.
+PENALTY_SHARE = 0.35
 
 
 class Graph(NamedTuple):
@@ -47,24 +54,33 @@ class EdgePosition(NamedTuple):
     fraction: float
 
 
-# One point, as a position on each direction of its edge.
+# One point, as a position on each direction of its edge. On a one-way edge both are equal.
 Endpoint = tuple[EdgePosition, EdgePosition]
+# The start and the target.
+Endpoints = tuple[Endpoint, Endpoint]
+
+
+class Turn(NamedTuple):
+    incoming: int
+    outgoing: int
+    cost: float
 
 
 class Workspace(NamedTuple):
     """Per-edge state that searches reuse. `labels` is all infinite between searches."""
 
+    # [edge, FORWARD or BACKWARD]
     labels: NDArray[np.float32]
     parents: NDArray[np.int32]
     is_penalized: BoolArray
 
 
-@njit(inline="always")
+@compile_inline
 def _get_turn_angle(incoming: np.void, outgoing: np.void) -> int:
     return int((outgoing["start_bearing"] - incoming["end_bearing"] + 540) % 360 - 180)
 
 
-@njit(cache=True)
+@compile_inline
 def _get_traffic_conflict(incoming: np.void, node: np.void, outgoing: np.void) -> float:
     """Return the share of the node's busy traffic that the turn crosses. Traffic keeps left."""
     is_on_busy_road = incoming["road_class"] == RoadClass.BUSY.value
@@ -81,7 +97,7 @@ def _get_traffic_conflict(incoming: np.void, node: np.void, outgoing: np.void) -
     return 0.0 if is_on_busy_road else MERGE_CONFLICT
 
 
-@njit(cache=True)
+@compile_inline
 def get_turn_cost(
     incoming: np.void, node: np.void, outgoing: np.void, profile: CostProfile
 ) -> float:
@@ -96,7 +112,7 @@ def get_turn_cost(
     return cost
 
 
-@njit(cache=True)
+@compile_function
 def list_traffic_conflicts(path_edges: RecordArray, junctions: RecordArray) -> FloatArray:
     """Return the conflict with uncontrolled busy traffic at each junction of a path."""
     conflicts = np.zeros(len(junctions))
@@ -106,105 +122,129 @@ def list_traffic_conflicts(path_edges: RecordArray, junctions: RecordArray) -> F
     return conflicts
 
 
-@njit(inline="always")
-def _is_turn_forbidden(incoming: np.void, node: np.void, outgoing_index: int) -> bool:
-    return bool(incoming["forbidden_turns"] >> (outgoing_index - node["first_edge"]) & 1)
+@compile_inline
+def _get_junction(graph: Graph, edge: int, side: int) -> np.void:
+    """Return the node at the end of `edge` for FORWARD, and at its start for BACKWARD."""
+    arriving_edge = edge if side == FORWARD else graph.edges[edge]["reverse_edge"]
+    node: np.void = graph.nodes[graph.edges[arriving_edge]["end_node"]]
+    return node
 
 
-@njit(inline="always")
-def _bound_cost_between(landmarks: Landmarks, edge: int, target_edge: int) -> float:
-    """Return a lower bound from the triangle inequality (ALT), less one unit for rounding."""
-    bound = np.float32(0)
-    for index in range(len(landmarks.units)):
-        cost = np.float32(landmarks.costs[edge, index])
-        target_cost = np.float32(landmarks.costs[target_edge, index]) + np.float32(1)
-        bound = max(bound, (cost - target_cost) * landmarks.units[index])
-    return float(bound)
+@compile_inline
+def _get_turn(graph: Graph, edge: int, side: int, node: np.void, exit_index: int) -> Turn:
+    """Return a turn at `node`: off `edge` for FORWARD, and onto it for BACKWARD."""
+    exit_edge = node["first_edge"] + exit_index
+    incoming = edge if side == FORWARD else graph.edges[exit_edge]["reverse_edge"]
+    outgoing = exit_edge if side == FORWARD else edge
+    records = graph.edges[incoming], graph.edges[outgoing]
+    if records[0]["forbidden_turns"] >> (outgoing - node["first_edge"]) & 1:
+        return Turn(incoming, outgoing, np.inf)
+    return Turn(incoming, outgoing, get_turn_cost(records[0], node, records[1], graph.profile))
 
 
-@njit(inline="always")
+@compile_inline
+def _get_potential(landmarks: Landmarks, edge: int, side: int, ends: Endpoints) -> float:
+    """Return half the lower bound to this side's goal, less half that from its origin.
+
+    The bounds come from the triangle inequality (ALT). Their average gives both sides the same
+    reduced costs, so the search can stop as a bidirectional Dijkstra does.
+    """
+    costs, units = landmarks
+    from_start = to_target = np.float32(0)
+    for index in range(LANDMARK_COUNT):
+        cost = np.float32(costs[edge, index])
+        start_cost = np.float32(costs[ends[FORWARD][0].edge, index])
+        target_cost = np.float32(costs[ends[BACKWARD][0].edge, index])
+        from_start = max(from_start, (start_cost - cost) * units[index])
+        to_target = max(to_target, (cost - target_cost) * units[index])
+    return float(to_target - from_start) * (0.5 if side == FORWARD else -0.5)
+
+
+@compile_inline
+def _pack_entry(key: float, edge: int) -> int:
+    """Return a queue entry. A heap of integers is about a third faster than one of tuples."""
+    return int(key) << EDGE_BITS | edge
+
+
+@compile_inline
 def _get_edge_cost(graph: Graph, workspace: Workspace, edge: int) -> float:
-    return float(graph.edge_costs[edge] * (PENALTY_FACTOR if workspace.is_penalized[edge] else 1))
+    return float(graph.edge_costs[edge] * (1 + PENALTY_SHARE * workspace.is_penalized[edge]))
 
 
-@njit(cache=True)
-def _trace_path(parents: NDArray[np.int32], previous_edge: int, last_edge: int) -> IndexArray:
-    path = [last_edge]
-    while previous_edge != NO_EDGE:
-        path.append(previous_edge)
-        previous_edge = parents[previous_edge]
-    return np.array(path[::-1])
+@compile_function
+def _create_queue(
+    graph: Graph, landmarks: Landmarks, workspace: Workspace, ends: Endpoints, side: int
+) -> list[int]:
+    queue = [SENTINEL_ENTRY]
+    for edge, fraction in ends[side]:
+        # The endpoint is past the start of its edge, so the forward label is negative.
+        label = fraction * _get_edge_cost(graph, workspace, edge) * (-1 if side == FORWARD else 1)
+        workspace.labels[edge, side], workspace.parents[edge, side] = label, NO_EDGE
+        heappush(queue, _pack_entry(label + _get_potential(landmarks, edge, side, ends), edge))
+    return queue
 
 
-@njit(cache=True, nogil=True)
+@compile_function
+def _trace_parents(workspace: Workspace, edge: int, side: int) -> list[int]:
+    path = []
+    while edge != NO_EDGE:
+        path.append(edge)
+        edge = workspace.parents[edge, side]
+    return path
+
+
+@compile_function
 def find_cheapest_path(
-    graph: Graph, landmarks: Landmarks, workspace: Workspace, start: Endpoint, target: Endpoint
-) -> tuple[float, IndexArray]:
-    """Run A* and return the cost and the edges. Both endpoints must be in one component."""
+    graph: Graph, landmarks: Landmarks, workspace: Workspace, ends: Endpoints
+) -> IndexArray:
+    """Run bidirectional A* between the start and the target, and return the path's edges."""
     labels, parents, _ = workspace
-    best_cost, best_previous_edge, best_last_edge = np.inf, NO_EDGE, NO_EDGE
-    labelled_edges = [start[0].edge, start[1].edge]
-    # Entries are (lower bound of the total cost, edge, label). This one ends an exhausted search.
-    queue = [(np.float32(np.inf), np.int32(NO_EDGE), np.float32(0))]
-    for edge, fraction in start:
-        edge_cost = _get_edge_cost(graph, workspace, edge)
-        if edge_cost < np.inf:
-            labels[edge], parents[edge] = -fraction * edge_cost, NO_EDGE
-            heappush(queue, (np.float32(0), np.int32(edge), labels[edge]))
-            for position in target:
-                if position.edge == edge and position.fraction >= fraction:
-                    best_cost, best_last_edge = (position.fraction - fraction) * edge_cost, edge
+    forward_queue = _create_queue(graph, landmarks, workspace, ends, FORWARD)
+    backward_queue = _create_queue(graph, landmarks, workspace, ends, BACKWARD)
+    labelled_edges = [position.edge for position in ends[FORWARD] + ends[BACKWARD]]
+    # The turn where the two sides meet, with the cost of the whole path.
+    best = Turn(NO_EDGE, NO_EDGE, float(SENTINEL_ENTRY >> EDGE_BITS) / 2)
+    # Landmark costs and queue keys are rounded.
+    tolerance = landmarks.units.max() + 2
 
-    while queue[0][0] < best_cost:
-        _, current, label = heappop(queue)
-        if label > labels[current]:
-            continue
-        incoming = graph.edges[current]
-        node = graph.nodes[incoming["end_node"]]
-        node_cost = label + _get_edge_cost(graph, workspace, current)
-        for edge in range(node["first_edge"], node["first_edge"] + node["edge_count"]):
-            if _is_turn_forbidden(incoming, node, edge):
+    while (forward_queue[0] + backward_queue[0]) >> EDGE_BITS < best.cost + tolerance:
+        side = FORWARD if len(forward_queue) <= len(backward_queue) else BACKWARD
+        queue = forward_queue if side == FORWARD else backward_queue
+        current = heappop(queue) & EDGE_MASK
+        node = _get_junction(graph, current, side)
+        for exit_index in range(node["edge_count"]):
+            incoming, outgoing, turn_cost = _get_turn(graph, current, side, node, exit_index)
+            if turn_cost == np.inf:
                 continue
-            cost = node_cost + get_turn_cost(incoming, node, graph.edges[edge], graph.profile)
-            for position in target:
-                if position.edge == edge:
-                    total_cost = cost + position.fraction * _get_edge_cost(graph, workspace, edge)
-                    if total_cost < best_cost:
-                        best_cost, best_previous_edge, best_last_edge = total_cost, current, edge
-            if np.float32(cost) < labels[edge]:
-                labels[edge], parents[edge] = cost, current
+            edge = outgoing if side == FORWARD else incoming
+            cost = labels[current, side] + _get_edge_cost(graph, workspace, incoming) + turn_cost
+            if cost + labels[edge, 1 - side] < best.cost:
+                best = Turn(incoming, outgoing, cost + labels[edge, 1 - side])
+            if np.float32(cost) < labels[edge, side]:
+                labels[edge, side], parents[edge, side] = cost, current
                 labelled_edges.append(edge)
-                remainder = min(
-                    _bound_cost_between(landmarks, edge, target[0].edge),
-                    _bound_cost_between(landmarks, edge, target[1].edge),
-                )
-                heappush(queue, (np.float32(cost + remainder), np.int32(edge), labels[edge]))
+                key = cost + _get_potential(landmarks, edge, side, ends)
+                heappush(queue, _pack_entry(key, edge))
 
     for edge in labelled_edges:
-        labels[edge] = np.inf
-    return best_cost, _trace_path(parents, best_previous_edge, best_last_edge)
+        labels[edge, FORWARD] = labels[edge, BACKWARD] = np.inf
+    forward_path = _trace_parents(workspace, best.incoming, FORWARD)[::-1]
+    return np.array(forward_path + _trace_parents(workspace, best.outgoing, BACKWARD))
 
 
-@njit(cache=True, nogil=True)
-def compute_costs_to_edge(graph: Graph, target_edge: int) -> FloatArray:
-    """Run Dijkstra backwards; return the cost from each edge's start to that of `target_edge`."""
-    costs = np.full(len(graph.edges), np.inf)
+@compile_function
+def compute_costs_to_edge(graph: Graph, target_edge: int, max_cost: float) -> FloatArray:
+    """Run Dijkstra backwards: the cost from each edge to `target_edge`, clipped at `max_cost`."""
+    costs = np.full(len(graph.edges), max_cost)
     costs[target_edge] = 0.0
-    queue = [(0.0, target_edge)]
+    queue = [_pack_entry(0.0, target_edge)]
     while queue:
-        cost, current = heappop(queue)
-        if cost > costs[current]:
-            continue
-        outgoing = graph.edges[current]
-        node = graph.nodes[graph.edges[outgoing["reverse_edge"]]["end_node"]]
-        for exit_edge in range(node["first_edge"], node["first_edge"] + node["edge_count"]):
-            edge = np.int64(graph.edges[exit_edge]["reverse_edge"])
-            incoming = graph.edges[edge]
-            if _is_turn_forbidden(incoming, node, current):
-                continue
-            turn_cost = get_turn_cost(incoming, node, outgoing, graph.profile)
-            new_cost = graph.edge_costs[edge] + turn_cost + cost
-            if new_cost < costs[edge]:
-                costs[edge] = new_cost
-                heappush(queue, (new_cost, edge))
+        current = heappop(queue) & EDGE_MASK
+        node = _get_junction(graph, current, BACKWARD)
+        for exit_index in range(node["edge_count"]):
+            edge, _, turn_cost = _get_turn(graph, current, BACKWARD, node, exit_index)
+            cost = graph.edge_costs[edge] + turn_cost + costs[current]
+            if cost < costs[edge]:
+                costs[edge] = cost
+                heappush(queue, _pack_entry(cost, edge))
     return costs

@@ -3,11 +3,11 @@
 import math
 
 import numpy as np
-from numba import njit
 from numpy.typing import NDArray
 
 from wattleway.core.geo import Coordinate
 from wattleway.routing.arrays import RecordArray
+from wattleway.routing.compilation import compile_function, compile_inline
 from wattleway.routing.geometry import METERS_PER_DEGREE
 from wattleway.routing.network import (
     COORDINATE_UNITS_PER_DEGREE,
@@ -37,11 +37,14 @@ def snap_to_network(network: RoadNetwork, point: Coordinate) -> Endpoint | None:
     )
     if edge == NO_EDGE:
         return None
-    reverse_edge = int(network.edges[edge]["reverse_edge"])
-    return EdgePosition(edge, fraction), EdgePosition(reverse_edge, 1 - fraction)
+    position = EdgePosition(edge, fraction)
+    reverse_edge = int(network.edges["reverse_edge"][edge])
+    if network.edges["component"][reverse_edge] != network.edges["component"][edge]:
+        return position, position
+    return position, EdgePosition(reverse_edge, 1 - fraction)
 
 
-@njit(inline="always")
+@compile_inline
 def _project(origin: Coordinate, x: int, y: int) -> tuple[float, float]:
     """Convert coordinate units to metres east and north of `origin`."""
     east_degrees = x / COORDINATE_UNITS_PER_DEGREE - origin.lon
@@ -50,7 +53,7 @@ def _project(origin: Coordinate, x: int, y: int) -> tuple[float, float]:
     return east_m, north_degrees * METERS_PER_DEGREE
 
 
-@njit(cache=True)
+@compile_function
 def _list_nearby_blocks(
     block_bounds: NDArray[np.int32], point: Coordinate
 ) -> list[tuple[float, int]]:
@@ -65,7 +68,7 @@ def _list_nearby_blocks(
     return sorted(blocks)
 
 
-@njit(cache=True)
+@compile_inline
 def _locate_on_line(line: NDArray[np.int32], point: Coordinate) -> tuple[float, float]:
     """Return the distance to the nearest point of `line`, and that point's share of its length."""
     best_distance_m, best_offset_m, line_length_m = np.inf, 0.0, 0.0
@@ -73,16 +76,16 @@ def _locate_on_line(line: NDArray[np.int32], point: Coordinate) -> tuple[float, 
         x, y = _project(point, line[index, 0], line[index, 1])
         end_x, end_y = _project(point, line[index + 1, 0], line[index + 1, 1])
         dx, dy = end_x - x, end_y - y
-        length_m = math.hypot(dx, dy)
+        length_m = math.sqrt(dx**2 + dy**2)
         share = min(max(-(x * dx + y * dy) / length_m**2, 0.0), 1.0)
-        distance_m = math.hypot(x + share * dx, y + share * dy)
+        distance_m = math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2)
         if distance_m < best_distance_m:
             best_distance_m, best_offset_m = distance_m, line_length_m + share * length_m
         line_length_m += length_m
     return best_distance_m, best_offset_m / line_length_m
 
 
-@njit(inline="always")
+@compile_inline
 def _get_snap_penalty_m(edge: np.void) -> float:
     penalty_m = SEPARATED_PENALTY_M if edge["flags"] & SEPARATED_FLAGS else 0.0
     if edge["road_class"] == RoadClass.WALK.value or edge["flags"] & EdgeFlag.CAR_PARK.value:
@@ -90,7 +93,7 @@ def _get_snap_penalty_m(edge: np.void) -> float:
     return penalty_m
 
 
-@njit(cache=True, nogil=True)
+@compile_function
 def _find_nearest_edge(
     edges: RecordArray,
     vertex_coordinates: NDArray[np.int32],

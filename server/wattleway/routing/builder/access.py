@@ -38,6 +38,10 @@ def get_highway(tags: Tags) -> str:
     return tags["highway"].removesuffix("_link")
 
 
+def is_set(tags: Tags, key: str) -> bool:
+    return tags.get(key, "no") != "no"
+
+
 def is_roundabout(tags: Tags) -> bool:
     return tags.get("junction") in {"roundabout", "circular"}
 
@@ -90,7 +94,8 @@ def is_impassable_barrier(tags: Tags) -> bool:
 
 def _get_undirected_access(tags: Tags) -> Access:
     highway = get_highway(tags)
-    if highway not in ROUTABLE_HIGHWAYS or tags.get("conveying", "no") != "no":
+    # An area is mapped by its outline, which is no line to ride. A conveying way is an escalator.
+    if highway not in ROUTABLE_HIGHWAYS or is_set(tags, "area") or is_set(tags, "conveying"):
         return Access.PROHIBITED
     if has_bicycle_permission(tags):
         return Access.WALK if highway == "steps" else Access.RIDE
@@ -106,7 +111,7 @@ def _get_undirected_access(tags: Tags) -> Access:
 
 def _is_unfit_for_bicycles(tags: Tags) -> bool:
     return (
-        tags.get("indoor", "no") != "no"
+        is_set(tags, "indoor")
         or tags.get("sac_scale", "hiking") not in {"hiking", "strolling"}
         or tags.get("smoothness") == "impassable"
     )

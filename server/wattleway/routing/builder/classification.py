@@ -14,6 +14,7 @@ from wattleway.routing.builder.access import (
     get_highway,
     has_bicycle_permission,
     is_roundabout,
+    is_set,
     list_cycleway_values,
 )
 from wattleway.routing.network import EdgeFlag, RoadClass
@@ -22,7 +23,7 @@ from wattleway.routing.network import EdgeFlag, RoadClass
 WAY_TAG_KEYS = (
     *("highway", "service", "junction", "maxspeed", "lanes", "bridge", "tunnel", "lcn"),
     *("access", "vehicle", "foot", "bicycle", "bicycle:forward", "bicycle:backward"),
-    *("oneway", "oneway:bicycle", "segregated", "indoor", "conveying"),
+    *("oneway", "oneway:bicycle", "segregated", "area", "indoor", "conveying"),
     *("surface", "smoothness", "sac_scale", "mtb:scale"),
     *CYCLEWAY_KEYS,
     *(f"{key}:oneway" for key in CYCLEWAY_KEYS),
@@ -81,7 +82,7 @@ def _get_way_flags(tags: Tags) -> EdgeFlag:
     highway = get_highway(tags)
     is_fast = _parse_number(tags, "maxspeed") >= MIN_HEAVY_TRAFFIC_SPEED_KMH
     conditions = {
-        EdgeFlag.BRIDGE: tags.get("bridge", "no") != "no",
+        EdgeFlag.BRIDGE: is_set(tags, "bridge"),
         EdgeFlag.CAR_PARK: _is_car_park_or_driveway(tags),
         EdgeFlag.HEAVY_TRAFFIC: highway in {"motorway", "trunk", "primary"} or is_fast,
         EdgeFlag.MOTORWAY: highway == "motorway",
@@ -93,7 +94,7 @@ def _get_way_flags(tags: Tags) -> EdgeFlag:
         EdgeFlag.TUNNEL: tags.get("tunnel", "no") not in {"no", "building_passage"},
         EdgeFlag.UNSEALED: _is_unsealed(tags),
     }
-    return EdgeFlag(sum(flag for flag, is_set in conditions.items() if is_set))
+    return EdgeFlag(sum(flag for flag, condition in conditions.items() if condition))
 
 
 def _is_bike_path(tags: Tags) -> bool:

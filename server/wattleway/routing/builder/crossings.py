@@ -3,19 +3,23 @@
 import numpy as np
 from scipy.spatial import KDTree
 
+from wattleway.routing.arrays import BoolArray
 from wattleway.routing.builder.extract import TaggedNodes
 from wattleway.routing.builder.topology import Topology
 from wattleway.routing.network import EdgeFlag, RoadClass, has_flag
 
 # Signals are mapped at the stop lines, up to this far from the junction that they control.
-CONTROL_RADIUS_M = 28.0
+SIGNAL_RADIUS_M = 28.0
+ZEBRA_RADIUS_M = 8.0
+# Traffic gives way at a zebra crossing only to a rider who dismounts.
+ZEBRA_FACTOR = 0.4
 HEAVY_TRAFFIC_FACTOR = 1.6
 # A divided road is crossed at two nodes, with a refuge between them.
 ONEWAY_FACTOR = 0.6
 
 
 def rate_crossings(topology: Topology, tagged_nodes: TaggedNodes) -> None:
-    """Set `has_signals`, `busy_arm_count` and `crossing_difficulty` on every node."""
+    """Set the fields of every node that describe its traffic and its traffic controls."""
     nodes, edges = topology.nodes, topology.edges
     nodes["has_signals"] = topology.create_node_mask(tagged_nodes.signals)
 
@@ -31,11 +35,18 @@ def rate_crossings(topology: Topology, tagged_nodes: TaggedNodes) -> None:
     nodes["busy_arm_count"] = np.bincount(arms["end_node"], minlength=len(nodes))
     np.maximum.at(nodes["crossing_difficulty"], arms["end_node"], difficulties)
 
-    is_on_busy_road = nodes["busy_arm_count"] > 0
     # A zebra crossing on a side street does not stop the traffic on the busy road.
-    has_zebra_crossing = topology.create_node_mask(tagged_nodes.zebra_crossings) & is_on_busy_road
+    is_zebra = topology.create_node_mask(tagged_nodes.zebra_crossings) & (
+        nodes["busy_arm_count"] > 0
+    )
+    nodes["has_zebra_crossing"] = _find_nodes_near(topology, is_zebra, ZEBRA_RADIUS_M)
+    nodes["crossing_difficulty"][nodes["has_zebra_crossing"]] *= ZEBRA_FACTOR
+    nodes["crossing_difficulty"][
+        _find_nodes_near(topology, nodes["has_signals"], SIGNAL_RADIUS_M)
+    ] = 0
+
+
+def _find_nodes_near(topology: Topology, node_mask: BoolArray, radius_m: float) -> BoolArray:
     points = topology.project(topology.node_coordinates)
-    controls = KDTree(points[nodes["has_signals"] | has_zebra_crossing])
-    distances_m, _ = controls.query(points[is_on_busy_road])
-    controlled_nodes = np.flatnonzero(is_on_busy_road)[distances_m <= CONTROL_RADIUS_M]
-    nodes["crossing_difficulty"][controlled_nodes] = 0
+    distances_m, _ = KDTree(points[node_mask]).query(points, distance_upper_bound=radius_m)
+    return np.asarray(np.isfinite(distances_m))

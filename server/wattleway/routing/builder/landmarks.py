@@ -12,15 +12,16 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-from wattleway.routing.arrays import FloatArray, IndexArray
+from wattleway.routing.arrays import FloatArray
 from wattleway.routing.builder.topology import Topology
-from wattleway.routing.network import NO_COMPONENT
+from wattleway.routing.network import LANDMARK_COUNT, NO_COMPONENT
 from wattleway.routing.profiles import COST_PROFILES, CostProfile
 from wattleway.routing.search import Graph, compute_costs_to_edge
 
 CITY_LANDMARK_COUNT = 10
-STATE_LANDMARK_COUNT = 6
-CITY_RADIUS_M = 35_000
+STATE_LANDMARK_COUNT = LANDMARK_COUNT - CITY_LANDMARK_COUNT
+CITY_RADIUS_M = 28_000
+MAX_CITY_COST = 200_000.0
 DENSITY_CELL_SIZE_M = 20_000
 MAX_STORED_COST = np.iinfo(np.uint16).max
 # Each thread holds about 80 MB on the state network.
@@ -29,9 +30,8 @@ MAX_THREAD_COUNT = 4
 
 class Landmark(NamedTuple):
     edge: int
-    # The edges whose costs the 16-bit range must cover. Larger costs are clipped, which keeps the
-    # bounds valid.
-    region: IndexArray
+    # Larger costs are clipped, which keeps the bounds valid and the 16-bit values precise.
+    max_cost: float
 
 
 def compute_landmark_costs(
@@ -44,8 +44,8 @@ def compute_landmark_costs(
 
     def store_costs(profile: CostProfile, index: int) -> None:
         graph = Graph(topology.nodes, topology.edges, edge_costs[profile.array_index], profile)
-        costs = compute_costs_to_edge(graph, landmarks[index].edge)
-        unit = np.ceil(costs[landmarks[index].region].max(initial=1) / MAX_STORED_COST)
+        costs = compute_costs_to_edge(graph, *landmarks[index])
+        unit = np.ceil(costs.max(initial=1, where=np.isfinite(costs)) / MAX_STORED_COST)
         stored_costs[profile.array_index, :, index] = np.minimum(costs / unit, MAX_STORED_COST)
         units[profile.array_index, index] = unit
 
@@ -65,9 +65,11 @@ def _select_landmarks(topology: Topology) -> list[Landmark]:
     city_offsets = points - _find_densest_point(points)
     is_in_city = np.hypot(*city_offsets.T) <= CITY_RADIUS_M
     state_offsets = points - (points.min(axis=0) + points.max(axis=0)) / 2
+    city_ring = state_edges[is_in_city][_select_ring(city_offsets[is_in_city], CITY_LANDMARK_COUNT)]
+    state_ring = state_edges[_select_ring(state_offsets, STATE_LANDMARK_COUNT)]
     return [
-        *_select_ring(state_edges[is_in_city], city_offsets[is_in_city], CITY_LANDMARK_COUNT),
-        *_select_ring(state_edges, state_offsets, STATE_LANDMARK_COUNT),
+        *(Landmark(edge, MAX_CITY_COST) for edge in city_ring),
+        *(Landmark(edge, np.inf) for edge in state_ring),
     ]
 
 
@@ -77,11 +79,11 @@ def _find_densest_point(points: FloatArray) -> FloatArray:
     return np.asarray(points[cells == np.bincount(cells).argmax()].mean(axis=0))
 
 
-def _select_ring(region: IndexArray, offsets: FloatArray, count: int) -> list[Landmark]:
-    """Select the outermost edge in each of `count` directions from the origin of `offsets`."""
-    landmarks = []
+def _select_ring(offsets: FloatArray, count: int) -> list[int]:
+    """Return the index of the outermost offset in each of `count` directions."""
+    indices = []
     for angle in np.linspace(0, 2 * np.pi, count, endpoint=False):
         outward_m = offsets @ (np.cos(angle), np.sin(angle))
         sideways_m = offsets @ (-np.sin(angle), np.cos(angle))
-        landmarks.append(Landmark(int(region[np.argmax(outward_m - np.abs(sideways_m))]), region))
-    return landmarks
+        indices.append(int(np.argmax(outward_m - np.abs(sideways_m))))
+    return indices
