@@ -1,8 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Text, cast, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, JSONPATH, insert
 from sqlalchemy.orm import Session
 
 from wattleway.auth.accounts import lock_user
@@ -47,7 +47,7 @@ def list_lessons(session: Session, *, since: int) -> LessonChanges:
         .order_by(TopicRow.order, TopicRow.id, LessonRow.order, LessonRow.id)
     )
     all_lesson_ids = list(session.scalars(current_lessons.with_only_columns(LessonRow.id)))
-    rows = session.scalars(current_lessons.where(_build_changed_condition(since))).all()
+    rows = session.scalars(current_lessons.where(_build_changed_condition(session, since))).all()
     urls = load_versioned_urls(session) if rows else {}
     return LessonChanges(
         lessons=[_build_lesson(row, urls) for row in rows],
@@ -56,16 +56,18 @@ def list_lessons(session: Session, *, since: int) -> LessonChanges:
     )
 
 
-def _build_changed_condition(since: int) -> ColumnElement[bool]:
+def _build_changed_condition(session: Session, since: int) -> ColumnElement[bool]:
     """Match a lesson if it, its topic or one of its images has a revision above `since`."""
-    image_reference = func.jsonb_build_array(
-        func.jsonb_build_object("image_url", IMAGE_URL_PREFIX + ImageRow.name)
-    )
-    has_changed_image = exists().where(
-        ImageRow.revision > since,
-        LessonRow.cards.contains(image_reference) | LessonRow.questions.contains(image_reference),
-    )
-    return or_(LessonRow.revision > since, TopicRow.revision > since, has_changed_image)
+    condition = (LessonRow.revision > since) | (TopicRow.revision > since)
+    changed_image_urls = session.scalars(
+        select(IMAGE_URL_PREFIX + ImageRow.name).where(ImageRow.revision > since)
+    ).all()
+    if changed_image_urls:
+        lesson_image_urls = func.jsonb_path_query_array(
+            LessonRow.cards.concat(LessonRow.questions), cast("$[*].image_url", JSONPATH)
+        )
+        condition |= cast(lesson_image_urls, JSONB).has_any(cast(changed_image_urls, ARRAY(Text)))
+    return condition
 
 
 def _build_lesson(row: LessonRow, urls: VersionedUrls) -> Lesson:
