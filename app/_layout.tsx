@@ -40,6 +40,10 @@ export default function RootLayout(): ReactNode {
         }}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="sign-in"
+          options={{ animation: "slide_from_bottom" }}
+        />
       </Stack>
     </WindowFrame>
   );

@@ -1,9 +1,9 @@
 import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { useHasUnsavedRide } from "./use-has-unsaved-ride";
 import { useOpenRecord } from "./use-open-record";
 import { useNeedsFirstRideQuestions } from "./use-profile";
-import { useRecorder } from "./use-recorder";
 import { useRider } from "./use-rider";
 import { useRides } from "./use-rides";
 
@@ -38,9 +38,9 @@ function useFirstRidePrompt(): void {
   const isFocused = useIsFocused();
   const needsAnswers = useNeedsFirstRideQuestions();
   const hasRides = useRides().length > 0;
-  const isIdle = useRecorder((state) => state.status === "idle");
+  const hasUnsavedRide = useHasUnsavedRide();
   const promptedRiderId = useRef<string>(undefined);
-  const isDue = isFocused && needsAnswers && !hasRides && isIdle;
+  const isDue = isFocused && needsAnswers && !hasRides && !hasUnsavedRide;
 
   useEffect(() => {
     if (!isDue || promptedRiderId.current === riderId) return;

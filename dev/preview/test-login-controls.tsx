@@ -19,7 +19,7 @@ export function TestLoginControls(): ReactNode {
   );
   return (
     <ChoiceControl
-      legend="Google test login"
+      legend="Apple test login"
       valuesByLabel={EMAILS_BY_LABEL}
       selectedValue={selectedEmail}
       onSelect={(email) => {

@@ -12,12 +12,15 @@ export type AccountFailureKind =
   | "invalidCode"
   | "tooManyAttempts"
   | "platformRefused"
-  | "deviceError";
+  | "storageFailed";
 
 export interface AccountFailure {
   kind: AccountFailureKind;
   retryAfterSeconds?: number;
 }
+
+/** Wraps any error of Apple's or Google's sign-in dialog. */
+export class PlatformDialogError extends Error {}
 
 const KINDS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, AccountFailureKind>> = {
   invalid_code: "invalidCode",
@@ -29,19 +32,20 @@ const KINDS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, AccountFailureKind>> = {
   too_many_attempts: "tooManyAttempts",
 };
 
-/** Classifies the rejection of a sign-in, sign-out or account deletion. */
+/** Classifies the rejection of a sign-in, a sign-out or a change to the account. */
 export function classifyAccountFailure(
   error: unknown,
   isOnline: boolean,
 ): AccountFailure {
   const code = getErrorCode(error);
-  const refusalKind = code && KINDS_BY_ERROR_CODE[code];
-  if (refusalKind) {
-    const retryAfterSeconds = getErrorResponse(error)?.retryAfterSeconds;
-    return { kind: refusalKind, retryAfterSeconds };
+  if (error instanceof PlatformDialogError) {
+    return { kind: isOnline ? "platformRefused" : "offline" };
   }
-  if (!isOnline) return { kind: "offline" };
-  return { kind: code === null ? "deviceError" : "unreachable" };
+  if (code === null) return { kind: "storageFailed" };
+  return {
+    kind: KINDS_BY_ERROR_CODE[code] ?? (isOnline ? "unreachable" : "offline"),
+    retryAfterSeconds: getErrorResponse(error)?.retryAfterSeconds,
+  };
 }
 
 /** Returns true if the same input may succeed once the server can be reached. */

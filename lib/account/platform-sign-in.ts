@@ -1,7 +1,7 @@
 import type { ColorScheme } from "@/constants/theme";
 import type { PlatformProvider, PlatformSignInRequest } from "@/lib/api/types";
 
-export interface NativeButtonProps {
+export interface ProviderButtonProps {
   scheme: ColorScheme;
   onPress: () => void;
 }
@@ -9,8 +9,8 @@ export interface NativeButtonProps {
 /** Sign-in with the phone's Apple or Google account. */
 export interface PlatformSignInService {
   provider: PlatformProvider;
-  /** Apple's own button. Google's guidelines let the app draw its button. */
-  NativeButton?: React.ComponentType<NativeButtonProps>;
+  /** The provider's own button, which meets its branding rules. */
+  ProviderButton: React.ComponentType<ProviderButtonProps>;
   /** Shows the provider's dialog. Resolves to null if the rider cancels it. */
   requestCredential(): Promise<PlatformSignInRequest | null>;
 }

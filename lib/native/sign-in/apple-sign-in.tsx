@@ -14,12 +14,12 @@ import type { ReactNode } from "react";
 
 import { RADIUS, SIZE } from "@/constants/theme";
 import type {
-  NativeButtonProps,
+  ProviderButtonProps,
   PlatformSignInService,
 } from "@/lib/account/platform-sign-in";
 import type { PlatformSignInRequest } from "@/lib/api/types";
 
-function AppleButton({ scheme, onPress }: NativeButtonProps): ReactNode {
+function AppleButton({ scheme, onPress }: ProviderButtonProps): ReactNode {
   const { BLACK, WHITE } = AppleAuthenticationButtonStyle;
   return (
     <AppleAuthenticationButton
@@ -58,6 +58,6 @@ async function requestCredential(): Promise<PlatformSignInRequest | null> {
 
 export const appleSignIn: PlatformSignInService = {
   provider: "apple",
-  NativeButton: AppleButton,
+  ProviderButton: AppleButton,
   requestCredential,
 };

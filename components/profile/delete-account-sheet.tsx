@@ -1,0 +1,90 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FailureNotice } from "@/components/account/failure-notice";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Sheet } from "@/components/ui/sheet";
+import { useAccountAction } from "@/hooks/use-account-action";
+import { useAppCore } from "@/hooks/use-app-core";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useIsSessionExpired, useRider } from "@/hooks/use-rider";
+
+interface DeleteAccountSheetProps {
+  onCancel: () => void;
+  onComplete: () => void;
+}
+
+/** Every state returns a `Sheet`, so that iOS keeps presenting the same modal. */
+export function DeleteAccountSheet({
+  onCancel,
+  onComplete,
+}: DeleteAccountSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useAppCore();
+  const { isBusy, failure, runOperation } = useAccountAction();
+  const isOnline = useIsOnline();
+  const isExpired = useIsSessionExpired();
+  // After a lost response, a later sync completes the deletion, so success is read from the session.
+  const isDeleted = useRider() === null && !isBusy;
+
+  // A sent request cannot be cancelled, and a ride that starts during it would be erased.
+  function cancelUnlessBusy(): void {
+    if (!isBusy) onCancel();
+  }
+
+  if (isDeleted) {
+    return (
+      <Sheet title={t("account.deletion.doneTitle")} onClose={onComplete}>
+        <AppText color="muted">{t("account.deletion.doneMessage")}</AppText>
+        <Button label={t("common.done")} onPress={onComplete} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={t("account.deletion.title")} onClose={cancelUnlessBusy}>
+      <AppText color="muted">{t("account.deletion.message")}</AppText>
+      {isExpired ? (
+        <SignInPrompt onLeave={onCancel} />
+      ) : (
+        <>
+          <FailureNotice failure={isOnline ? failure : { kind: "offline" }} />
+          <ButtonRow
+            primary={{
+              label: t("account.deletion.confirm"),
+              variant: "destructive",
+              isBusy,
+              isDisabled: !isOnline,
+              onPress: () => runOperation(() => session.deleteAccount()),
+            }}
+            secondary={{
+              label: t("common.cancel"),
+              isDisabled: isBusy,
+              onPress: onCancel,
+            }}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function SignInPrompt({ onLeave }: { onLeave: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  function openSignIn(): void {
+    onLeave();
+    router.navigate("/sign-in");
+  }
+
+  return (
+    <>
+      <AppText weight="bold">{t("account.deletion.signInFirst")}</AppText>
+      <Button label={t("common.signIn")} onPress={openSignIn} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from "react";
+
+import type { AccountFailure } from "@/lib/account/account-failure";
+import {
+  EMAIL_CODE_LENGTH,
+  extractEmailCode,
+} from "@/lib/account/sign-in-input";
+import { getErrorCode } from "@/lib/api/api-error";
+
+import { useAccountAction } from "./use-account-action";
+import { useAppCore } from "./use-app-core";
+import { useCountdown } from "./use-countdown";
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface EmailCodeEntry {
+  code: string;
+  failure: AccountFailure | null;
+  isVerifying: boolean;
+  canResend: boolean;
+  secondsUntilResend: number;
+  /** Submits the code as soon as it is complete. */
+  changeText: (text: string) => void;
+  submitCode: () => void;
+  resendCode: () => void;
+}
+
+/** The entry of the code that was just sent to `email`. */
+export function useEmailCode(email: string): EmailCodeEntry {
+  const { api, session } = useAppCore();
+  const [code, setCode] = useState("");
+  const verification = useAccountAction();
+  const resending = useAccountAction();
+  const { remainingSeconds, restartCountdown } =
+    useCountdown(RESEND_DELAY_SECONDS);
+
+  function verifyCode(completeCode: string): void {
+    resending.clearFailure();
+    void verification.runOperation(() =>
+      session.signInWithEmailCode(email, completeCode).catch((error) => {
+        if (getErrorCode(error) === "invalid_code") setCode("");
+        throw error;
+      }),
+    );
+  }
+
+  function changeText(text: string): void {
+    const nextCode = extractEmailCode(text);
+    if (nextCode === code || verification.isBusy) return;
+    setCode(nextCode);
+    verification.clearFailure();
+    if (nextCode.length === EMAIL_CODE_LENGTH) verifyCode(nextCode);
+  }
+
+  function resendCode(): void {
+    verification.clearFailure();
+    void resending.runOperation(async () => {
+      await api.requestEmailCode(email);
+      setCode("");
+      restartCountdown();
+    });
+  }
+
+  return {
+    code,
+    failure: verification.failure ?? resending.failure,
+    isVerifying: verification.isBusy,
+    canResend: remainingSeconds === 0 && !resending.isBusy,
+    secondsUntilResend: remainingSeconds,
+    changeText,
+    submitCode: () => verifyCode(code),
+    resendCode,
+  };
+}
