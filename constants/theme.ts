@@ -47,6 +47,7 @@ const LIGHT_COLORS = {
   position: "#1D66D6",
   onPosition: "#FFFFFF",
   illustrationSky: "#E1F1F4",
+  illustrationBackdrop: "#E1F1F4",
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -89,6 +90,8 @@ const DARK_COLORS: Colors = {
   routeCasing: "#07100A",
   routeAhead: "#4C9AFF",
   routePassed: "#27496F",
+  // The dark theme's status bar is light, and would be unreadable on the sky.
+  illustrationBackdrop: "#101512",
 };
 
 export interface Theme {
