@@ -5,6 +5,9 @@ import { version } from "./package.json";
 const APPLICATION_ID = "au.wattleway.app";
 const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
+const BACKGROUND_LOCATION_PURPOSE =
+  "Wattleway keeps recording your ride and giving directions while your phone is locked. It stops when you tap Finish.";
+
 const config: ExpoConfig = {
   name: "Wattleway",
   slug: "wattleway",
@@ -16,6 +19,8 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // For spoken directions while the phone is locked. The expo-location plugin adds `location`.
+    infoPlist: { UIBackgroundModes: ["audio"] },
     usesAppleSignIn: true,
   },
   android: {
@@ -24,12 +29,48 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/images/adaptive-icon.png",
       backgroundColor: "#006B4F",
     },
+    permissions: [
+      "android.permission.POST_NOTIFICATIONS",
+      // expo-task-manager delivers fixes through persisted jobs, and crashes without this.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
   },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) },
   plugins: [
     ["expo-router", { sitemap: false }],
     // Google sign-in needs no plugin on Android: its plugin only configures Firebase and iOS.
     "expo-apple-authentication",
+    [
+      "expo-location",
+      {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/images/notification-icon.png",
+        locationWhenInUsePermission:
+          "Wattleway uses your location to find bike routes from where you are and to record your rides. Rides you save are kept in your account.",
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
+        // The App Store requires a purpose string for every linked API, including one that is never called.
+        motionUsagePermission:
+          "Wattleway doesn’t read your motion or fitness activity.",
+      },
+    ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: "Wattleway doesn’t use your microphone.",
+        recordAudioAndroid: false,
+        // This option would add a media playback service on Android, which speech does not need.
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ["./plugins/with-async-storage-size", { megabytes: 100 }],
     [
       "react-native-maps",
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY },

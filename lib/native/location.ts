@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
-import { Linking } from "react-native";
+import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
 
 import { THEMES } from "@/constants/theme";
 import { i18n } from "@/lib/i18n";
@@ -68,13 +68,26 @@ async function getPermission(): Promise<LocationPermission> {
 }
 
 async function requestPermission(): Promise<void> {
-  await Location.requestForegroundPermissionsAsync();
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (granted && Platform.OS === "android") {
+    // From Android 13, a ride records without this permission, but its notification is hidden.
+    await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
+    );
+  }
 }
 
 async function requestBackgroundPermission(): Promise<void> {
-  const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
-  if (canAskAgain) await Location.requestBackgroundPermissionsAsync();
-  else await Linking.openSettings();
+  // On iOS, `canAskAgain` is true after every launch, so only the app state shows whether a prompt appeared.
+  let hasPrompted = false;
+  const subscription = AppState.addEventListener("change", () => {
+    hasPrompted = true;
+  });
+  const { granted } =
+    await Location.requestBackgroundPermissionsAsync().finally(() =>
+      subscription.remove(),
+    );
+  if (!granted && !hasPrompted) await Linking.openSettings();
 }
 
 function watchPosition(listener: (fix: LocationFix) => void): Unsubscribe {

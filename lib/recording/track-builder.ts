@@ -51,6 +51,7 @@ export class TrackBuilder {
   private segmentStartCount = 0;
   private stopPointCount = 0;
   private lastStepStartCount = 0;
+  private hasReportedSpeed = false;
   private headingDegrees: number | null = null;
 
   getTotals(): TrackTotals {
@@ -61,8 +62,6 @@ export class TrackBuilder {
     const previous = this.recentFixes.at(-1);
     const isAfterGap =
       previous !== undefined && spansMotionWindow(previous, fix);
-    if (isAfterGap && isStationary([previous, fix]))
-      this.removeStandstillBeforeGap();
 
     this.lastStepStartCount = this.points.length;
     if (previous) this.addStep(previous, fix);
@@ -126,7 +125,16 @@ export class TrackBuilder {
 
   private slideWindow(fix: TimedFix): void {
     const { recentFixes } = this;
-    recentFixes.push({ ...fix, pointCount: this.points.length });
+    // Android reports an unknown speed as 0, so 0 counts only from a receiver that has reported more.
+    this.hasReportedSpeed ||= Boolean(fix.speedMetersPerSecond);
+    const speedMetersPerSecond = this.hasReportedSpeed
+      ? fix.speedMetersPerSecond
+      : null;
+    recentFixes.push({
+      ...fix,
+      speedMetersPerSecond,
+      pointCount: this.points.length,
+    });
     while (recentFixes[1] && spansMotionWindow(recentFixes[1], fix))
       recentFixes.shift();
   }
@@ -137,26 +145,17 @@ export class TrackBuilder {
       this.isAutoPaused ||
       spansMotionWindow(recentFixes[0]!, recentFixes.at(-1)!);
     if (isLongEnough && isStationary(recentFixes)) {
-      this.removeSteps(recentFixes);
-      this.stopPointCount = this.points.length;
+      this.removeRecentSteps();
       this.isAutoPaused = true;
     } else if (this.getMetersSince(this.stopPointCount) >= AUTO_RESUME_METERS) {
       this.isAutoPaused = false;
     }
   }
 
-  /** Some phones stop reporting a few seconds into a stop. Those seconds are part of it. */
-  private removeStandstillBeforeGap(): void {
-    const startIndex = this.recentFixes.findIndex((_, index, fixes) =>
-      isStationary(fixes.slice(index)),
-    );
-    if (startIndex >= 0) this.removeSteps(this.recentFixes.slice(startIndex));
-  }
-
-  private removeSteps(fixes: readonly WindowFix[]): void {
-    const { pointCount } = fixes[0]!;
-    this.points.splice(pointCount);
-    for (const fix of fixes) fix.pointCount = pointCount;
+  private removeRecentSteps(): void {
+    this.stopPointCount = this.recentFixes[0]!.pointCount;
+    this.points.splice(this.stopPointCount);
+    for (const fix of this.recentFixes) fix.pointCount = this.stopPointCount;
   }
 }
 
