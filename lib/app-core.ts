@@ -46,6 +46,10 @@ export function createAppCore(services: DeviceServices): AppCore {
   const usage = new UsageCounter(services, api, deviceStatus);
   const location = new LocationMonitor(services, deviceStatus);
   const routeAttachment = new RouteAttachment(services.fileStore);
+  // A route often starts at home, so it must not outlast its rider's sign-out or account deletion.
+  session.subscribeToRider((rider) => {
+    if (rider) return () => void routeAttachment.detachRoute();
+  });
   const recorder = new Recorder({ services, session, routeAttachment, usage });
   startRideWatchdog(recorder, location, deviceStatus);
   const guidance = new Guidance({
