@@ -44,6 +44,6 @@ test("lists no lessons after the latest cursor", async () => {
   });
 });
 
-test("reports usage", async () => {
+test("accepts a usage report with an empty response", async () => {
   await expect(publicApi.reportUsage({ app_opened: 1 })).resolves.toBe("");
 });

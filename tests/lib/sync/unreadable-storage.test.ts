@@ -59,7 +59,7 @@ test.each([
 });
 
 describe("the next pull", () => {
-  test("restores the title in an unreadable summary", async () => {
+  test("restores a ride whose summary and file are both unreadable", async () => {
     const phone = await createSignedInPhone();
     const ride = await saveSyncedRide(phone, { title: "Commute" });
     corruptValue(phone, `rides/${ride.id}`);
