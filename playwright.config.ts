@@ -1,4 +1,4 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 import which from "which";
 
 import { EXPO_ENVIRONMENT } from "./dev/scripts/expo-environment";
@@ -27,7 +27,7 @@ const screenshotProjects = [
   },
 ];
 
-const testServers = [
+const testServers: PlaywrightTestConfig["webServer"] = [
   {
     command: `.venv/bin/python -m dev.main --port ${new URL(API_URL).port} --reset-database`,
     cwd: "server",

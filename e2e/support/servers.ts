@@ -1,3 +1,8 @@
+import { existsSync } from "node:fs";
+
+const SERVER_ENV_PATH = "server/.env";
+if (existsSync(SERVER_ENV_PATH)) process.loadEnvFile(SERVER_ENV_PATH);
+
 /** Set E2E_USE_DEV_SERVERS=1 to test against a running `npm run dev`. Otherwise the tests start their own servers. */
 export const IS_USING_DEV_SERVERS = process.env.E2E_USE_DEV_SERVERS === "1";
 

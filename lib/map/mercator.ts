@@ -1,12 +1,10 @@
-import type { LatLon } from "@/lib/geo/coordinates";
+import { type LatLon, RADIANS_PER_DEGREE } from "@/lib/geo/coordinates";
 
 /** `x` increases to the right and `y` downwards. */
 export interface Point {
   x: number;
   y: number;
 }
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Projects to Web Mercator, with the world as the unit square and the origin at its north-west corner. */
 export function projectToWorld({ lat, lon }: LatLon): Point {

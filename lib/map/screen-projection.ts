@@ -1,12 +1,7 @@
-import type { LatLon } from "@/lib/geo/coordinates";
+import { type LatLon, RADIANS_PER_DEGREE } from "@/lib/geo/coordinates";
 
 import type { MapPadding, MapSize } from "./map-view-props";
-import {
-  type Point,
-  projectToWorld,
-  RADIANS_PER_DEGREE,
-  unprojectFromWorld,
-} from "./mercator";
+import { type Point, projectToWorld, unprojectFromWorld } from "./mercator";
 import { calculateWorldSize, calculateZoom, type Viewport } from "./viewport";
 
 const ORIGIN: Point = { x: 0, y: 0 };

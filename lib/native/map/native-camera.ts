@@ -1,7 +1,10 @@
 import type { Camera, LatLng } from "react-native-maps";
 
-import { type LatLon, projectToMeters } from "@/lib/geo/coordinates";
-import { RADIANS_PER_DEGREE } from "@/lib/map/mercator";
+import {
+  type LatLon,
+  projectToMeters,
+  RADIANS_PER_DEGREE,
+} from "@/lib/geo/coordinates";
 import { calculateWorldSize, type Viewport } from "@/lib/map/viewport";
 
 /** Apple does not document the vertical field of view. This is its widely reported value. */
