@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import { findTitleError, MAX_TITLE_LENGTH } from "@/lib/rides/ride-title";
+
+import { type TextForm, useTextForm } from "./use-text-form";
+
+/** Calls `onSubmit` only with a valid title. */
+export function useRideTitleForm(
+  initialTitle: string,
+  onSubmit: (title: string) => Promise<void>,
+): TextForm {
+  const { t } = useTranslation();
+  return useTextForm({
+    initialText: initialTitle,
+    validateText: (text) => {
+      const error = findTitleError(text);
+      return error
+        ? t(`record.titleField.${error}`, { max: MAX_TITLE_LENGTH })
+        : undefined;
+    },
+    onSubmit,
+  });
+}
