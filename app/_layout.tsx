@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
 
+import { CelebrationHost } from "@/components/awards/celebration-host";
 import { useIsAppReady } from "@/hooks/use-is-app-ready";
 import { useServices } from "@/hooks/use-services";
 import { useSystemAppearance } from "@/hooks/use-system-appearance";
@@ -33,18 +34,20 @@ export default function RootLayout(): ReactNode {
   return (
     <WindowFrame>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.page },
-        }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen
-          name="sign-in"
-          options={{ animation: "slide_from_bottom" }}
-        />
-      </Stack>
+      <CelebrationHost>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.page },
+          }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen
+            name="sign-in"
+            options={{ animation: "slide_from_bottom" }}
+          />
+        </Stack>
+      </CelebrationHost>
     </WindowFrame>
   );
 }

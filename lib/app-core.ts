@@ -1,15 +1,25 @@
 import { createRequestSender } from "@/lib/api/http-client";
 import { createPublicApi, type PublicApi } from "@/lib/api/public-api";
+import type { Badge } from "@/lib/api/types";
 import { SessionManager } from "@/lib/auth/session-manager";
+import { startAwardingBadges } from "@/lib/badges/badge-awarder";
+import { BADGE_SOURCE } from "@/lib/badges/badge-definitions";
+import { Celebration } from "@/lib/badges/celebration";
+import { ContentStore } from "@/lib/content/content-store";
 import {
   createDeviceStatusStore,
   type DeviceStatusStore,
 } from "@/lib/device/device-status-store";
 import { Guidance } from "@/lib/guidance/guidance";
 import { RouteAttachment } from "@/lib/guidance/route-attachment";
+import { ImageCache } from "@/lib/images/image-cache";
+import { type Course, COURSE_SOURCE } from "@/lib/learning/course";
 import { LocationMonitor } from "@/lib/location/location-monitor";
 import { Recorder } from "@/lib/recording/recorder";
 import { startRideWatchdog } from "@/lib/recording/ride-watchdog";
+import { PlannerCamera } from "@/lib/routes/planner-camera";
+import { RoutePlanner } from "@/lib/routes/route-planner";
+import { SavedPlaces } from "@/lib/routes/saved-places";
 import type { DeviceServices } from "@/lib/services";
 import {
   createSettingsStore,
@@ -20,11 +30,18 @@ import { UsageCounter } from "@/lib/usage/usage-counter";
 /** The app's state and logic. It exists outside React, because the location task runs with no component mounted. */
 export interface AppCore {
   api: PublicApi;
+  badgeDefinitions: ContentStore<Badge[]>;
+  celebration: Celebration;
+  course: ContentStore<Course>;
   deviceStatus: DeviceStatusStore;
   guidance: Guidance;
+  images: ImageCache;
   location: LocationMonitor;
+  planner: RoutePlanner;
+  plannerCamera: PlannerCamera;
   recorder: Recorder;
   routeAttachment: RouteAttachment;
+  savedPlaces: SavedPlaces;
   session: SessionManager;
   settings: SettingsStore;
   usage: UsageCounter;
@@ -61,21 +78,54 @@ export function createAppCore(services: DeviceServices): AppCore {
     session,
     settings,
   });
+  const { clock, keyValueStore } = services;
+  const images = new ImageCache(services, api);
+  const contentDependencies = { api, deviceStatus, images, keyValueStore };
+  const badgeDefinitions = new ContentStore(BADGE_SOURCE, contentDependencies);
+  const course = new ContentStore(COURSE_SOURCE, contentDependencies);
+  const celebration = new Celebration(keyValueStore, session);
+  void startAwardingBadges({
+    badgeDefinitions,
+    celebration,
+    clock,
+    course,
+    session,
+    usage,
+  });
+  const savedPlaces = new SavedPlaces(services.keyValueStore, session);
+  const planner = new RoutePlanner({
+    api,
+    deviceStatus,
+    location,
+    savedPlaces,
+    session,
+    usage,
+  });
 
   return {
     api,
+    badgeDefinitions,
+    celebration,
+    course,
     deviceStatus,
     guidance,
+    images,
     location,
+    planner,
+    plannerCamera: new PlannerCamera(planner.store, location),
     recorder,
     routeAttachment,
+    savedPlaces,
     session,
     settings,
     usage,
     ready: Promise.all([
+      badgeDefinitions.ready,
+      course.ready,
       location.ready,
       recorder.ready,
       routeAttachment.ready,
+      savedPlaces.ready,
       session.ready,
       settings.ready,
     ]),

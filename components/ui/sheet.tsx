@@ -21,6 +21,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACING } from "@/constants/theme";
+import { useDeferCelebration } from "@/hooks/use-defer-celebration";
 import { createStylesHook } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";
@@ -37,6 +38,7 @@ interface SheetProps extends PropsWithChildren {
 
 /** A modal bottom sheet, open while it is mounted. iOS presents one modal at a time, so mount only one. */
 export function Sheet(props: SheetProps): ReactNode {
+  useDeferCelebration();
   return (
     <Modal
       transparent

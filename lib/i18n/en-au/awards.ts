@@ -1,1 +1,77 @@
-export const awards = {} as const;
+export const awards = {
+  nextBadge: "Next badge",
+  earned: "Earned",
+  stillToEarn: "Still to earn",
+  locked: "Locked",
+  next: "Next",
+  badgeCount_one: "{{count}} badge",
+  badgeCount_other: "{{count}} badges",
+  newBadges_one: "New badge",
+  newBadges_other: "{{count}} new badges",
+  earnedLabel: "{{name}}, earned {{date}}",
+  lockedLabel: "{{name}}, locked, {{progress}}",
+  nextLabel: "Next badge: {{name}}, {{progress}}",
+  progress: {
+    text: "{{value}}/{{target}} {{unit}}",
+    spoken: "{{value}} of {{target}} {{unit}}",
+    rides_one: "ride",
+    rides_other: "rides",
+    lessons_one: "lesson",
+    lessons_other: "lessons",
+    remaining: "{{amount}} to go",
+    inOneRide: "In one ride",
+    noLessons: "Lessons to come",
+    pending: "Unlocking soon",
+  },
+  sheet: {
+    earnedOn: "Earned {{date}}",
+    conversion: "{{kilometres}} km is about {{miles}} mi.",
+    recordRide: "Record a ride",
+    openLessons: "Go to lessons",
+  },
+  criteria: {
+    ride_count: "Rides recorded",
+    total_km: "Total distance",
+    single_ride_km: "Longest ride",
+    total_co2_kg: "CO₂ saved",
+    lesson_count: "Lessons completed",
+    topic_complete: "Learning goal",
+    unknown: "Badge",
+  },
+  card: {
+    preview_one: "Save your ride to keep it.",
+    preview_other: "Save to keep them.",
+    earned_one: "Good on you! It’s in Awards.",
+    earned_other: "They’re in Awards.",
+  },
+  celebration: {
+    announcement_one: "You’ve earned a new badge: {{names}}",
+    announcement_other: "You’ve earned {{count}} new badges: {{names}}",
+    dismiss: "You beauty!",
+  },
+  allEarned: {
+    overline: "The full set",
+    title: "You’ve earned them all",
+    message: "New badges turn up from time to time, so keep riding.",
+  },
+  guest: {
+    overline: "Start your collection",
+    title: "Earn badges as you ride and learn",
+    message: "Sign in, and your first is just one ride away.",
+  },
+  loading: "Loading badges",
+  offline:
+    "Connect once to load your badges. After that, they’re here wherever you ride.",
+  error: {
+    title: "We couldn’t load your badges",
+    message: "Anything you’ve earned is safe. Have another go in a moment.",
+  },
+  refreshFailed: {
+    title: "We couldn’t check for new badges",
+    message: "You can still earn the ones below.",
+  },
+  empty: {
+    title: "Badges are on their way",
+    message: "Keep riding. Everything you record now will count towards them.",
+  },
+} as const;

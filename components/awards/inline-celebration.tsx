@@ -1,0 +1,26 @@
+import { type ReactNode, useLayoutEffect } from "react";
+
+import { useAppCore } from "@/hooks/use-app-core";
+import {
+  useAnnounceBadges,
+  useUncelebratedBadges,
+} from "@/hooks/use-celebration";
+import { useDeferCelebration } from "@/hooks/use-defer-celebration";
+import type { Badge } from "@/lib/api/types";
+
+import { NewBadgeCard } from "./new-badge-card";
+
+/** Celebrates new badges inside a screen that is itself a success message, so that no overlay follows it. */
+export function InlineCelebration(): ReactNode {
+  const badges = useUncelebratedBadges();
+  useDeferCelebration();
+  return badges.length > 0 && <EarnedBadgeCard badges={badges} />;
+}
+
+function EarnedBadgeCard({ badges }: { badges: readonly Badge[] }): ReactNode {
+  const { celebration } = useAppCore();
+  useAnnounceBadges(badges);
+  // A layout effect dismisses the badges in the commit that ends the deferral.
+  useLayoutEffect(() => () => celebration.dismissBadges(), [celebration]);
+  return <NewBadgeCard isEarned badges={badges} />;
+}

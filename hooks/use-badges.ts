@@ -1,0 +1,48 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import type { Badge } from "@/lib/api/types";
+import {
+  type BadgeInputs,
+  type BadgeRide,
+  previewRideBadges,
+} from "@/lib/badges/badge-evaluation";
+import type { ContentState } from "@/lib/content/content-store";
+
+import { useAppCore } from "./use-app-core";
+import { useCourse } from "./use-course";
+import { useEarnedBadges } from "./use-earned-badges";
+import { useLessonProgress } from "./use-lesson-progress";
+import { useRides } from "./use-rides";
+
+export function useBadgeDefinitions(): ContentState<Badge[]> {
+  return useStore(useAppCore().badgeDefinitions.store);
+}
+
+function useBadgeInputs(): BadgeInputs {
+  const badges = useBadgeDefinitions().content;
+  const course = useCourse().content;
+  const rides = useRides();
+  const lessonProgress = useLessonProgress();
+  const earnedBadges = useEarnedBadges();
+
+  return useMemo(
+    () => ({
+      badges: badges ?? [],
+      lessons: course?.lessons ?? [],
+      rides,
+      lessonProgress,
+      earnedBadges,
+    }),
+    [badges, course, rides, lessonProgress, earnedBadges],
+  );
+}
+
+/** Returns the badges that saving `draft` would award. */
+export function useRideBadgePreview(draft: BadgeRide | null): Badge[] {
+  const inputs = useBadgeInputs();
+  return useMemo(
+    () => (draft ? previewRideBadges(inputs, draft) : []),
+    [inputs, draft],
+  );
+}
