@@ -11,6 +11,7 @@ import { lifecycle } from "@/lib/native/lifecycle";
 import { defineLocationService } from "@/lib/native/location";
 import { selectMapView } from "@/lib/native/map/select-map-view";
 import { secureStore } from "@/lib/native/secure-store";
+import { sharing } from "@/lib/native/sharing";
 import { selectPlatformSignIn } from "@/lib/native/sign-in/select-platform-sign-in";
 import { speech } from "@/lib/native/speech";
 import { systemAppearance } from "@/lib/native/system-appearance";
@@ -35,6 +36,7 @@ registerApp({
     process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
   ),
   secureStore,
+  sharing,
   speech,
   systemAppearance,
   systemSettings,

@@ -9,6 +9,7 @@ import { FakeSystemAppearance } from "./fakes/fake-system-appearance";
 import { FakeSystemSettings } from "./fakes/fake-system-settings";
 import { browserFileStore } from "./preview/browser-file-store";
 import { BrowserKeyValueStore } from "./preview/browser-key-value-store";
+import { browserSharing } from "./preview/browser-sharing";
 import { previewClock } from "./preview/gps/gps-state";
 import { previewLocation } from "./preview/gps/preview-location-service";
 import { previewSpeech } from "./preview/gps/preview-speech";
@@ -37,6 +38,7 @@ const core = registerApp({
   location: previewLocation,
   platformSignIn: previewPlatformSignIn,
   secureStore: new BrowserKeyValueStore("keychain/"),
+  sharing: browserSharing,
   speech: previewSpeech,
   systemAppearance: new FakeSystemAppearance(),
   systemSettings: new FakeSystemSettings(),

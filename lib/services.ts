@@ -54,6 +54,18 @@ export interface HapticsService {
   playFeedback(kind: HapticKind): void;
 }
 
+export interface SharedFile {
+  /** A URI from `FileStore.getUri`. */
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface SharingService {
+  /** Resolves when the share sheet closes, also if it was cancelled. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
 export interface SpeechService {
   /** Interrupts any text that is being spoken. */
   speakText(text: string): void;
@@ -91,6 +103,7 @@ export interface DeviceServices {
   lifecycle: LifecycleService;
   location: LocationService;
   secureStore: SecureStore;
+  sharing: SharingService;
   speech: SpeechService;
   systemAppearance: SystemAppearanceService;
   systemSettings: SystemSettingsService;

@@ -6,6 +6,7 @@ import { FakeHaptics } from "@/dev/fakes/fake-haptics";
 import { FakeKeepAwake } from "@/dev/fakes/fake-keep-awake";
 import { FakeKeyValueStore } from "@/dev/fakes/fake-key-value-store";
 import { FakeLocationService } from "@/dev/fakes/fake-location-service";
+import { FakeSharing } from "@/dev/fakes/fake-sharing";
 import { FakeSpeech } from "@/dev/fakes/fake-speech";
 import { FakeSystemAppearance } from "@/dev/fakes/fake-system-appearance";
 import { FakeSystemSettings } from "@/dev/fakes/fake-system-settings";
@@ -29,6 +30,7 @@ export function createFakeServices(overrides = {}) {
     location: new FakeLocationService(),
     platformSignIn: null,
     secureStore: new FakeKeyValueStore(),
+    sharing: new FakeSharing(),
     speech: new FakeSpeech(),
     systemAppearance: new FakeSystemAppearance(),
     systemSettings: new FakeSystemSettings(),

@@ -1,1 +1,111 @@
-export const history = {} as const;
+export const history = {
+  guest: {
+    title: "Your rides will live here",
+    message:
+      "Sign in to record rides, set a weekly goal and watch your totals grow.",
+  },
+  empty: {
+    title: "No rides yet",
+    message:
+      "Your first ride starts your totals and your streak. A trip to the shops counts.",
+    action: "Record a ride",
+  },
+  firstPull: {
+    loading: "Getting your rides",
+    offlineMessage: "Connect to the internet to bring your rides to this phone.",
+    failedTitle: "Couldn’t get your rides",
+    failedMessage: "They’re safe in your account. Have another go in a moment.",
+    expiredTitle: "Sign in to get your rides",
+    expiredMessage: "They’re safe in your account, but not on this phone yet.",
+    incompleteTitle: "More rides may be on the way",
+    incompleteMessage:
+      "Your totals will update once this phone has caught up with your account.",
+  },
+  refresh: {
+    failedTitle: "Couldn’t refresh",
+    failedMessage: "These are the rides saved on this phone.",
+  },
+  sync: {
+    waiting: "Waiting to upload",
+    refused: "Couldn’t upload",
+    refusedTitle_one: "A ride couldn’t be uploaded",
+    refusedTitle_other: "{{count}} rides couldn’t be uploaded",
+    refusedMessage_one: "It’s safe on this phone, but isn’t backed up.",
+    refusedMessage_other: "They’re safe on this phone, but aren’t backed up.",
+  },
+  totals: {
+    title: "All time",
+    rides_one: "ride",
+    rides_other: "rides",
+    co2Saved: "kg CO₂ saved",
+  },
+  week: {
+    title: "This week",
+    streak: "{{count}}-week streak",
+    keepStreak: "Ride this week to keep your streak going.",
+    ofGoal: "/ {{goal}}",
+    remaining: "{{distance}} to your goal",
+    goalReached: "Goal reached",
+    setGoal: "Set a weekly goal",
+    changeGoal: "Change weekly goal",
+    goalSummary: "{{distance}} of {{goal}}. {{status}}. Change weekly goal",
+    day: "{{day}} {{distance}}",
+    noRides: "No rides this week",
+  },
+  goal: {
+    title: "Weekly goal",
+    message:
+      "Pick a distance you can manage in an ordinary week. It starts afresh each Monday.",
+    presets: "Suggested goals",
+    field: "Distance each week",
+    save: "Save goal",
+    remove: "Remove",
+    errors: {
+      notNumber: "Enter a distance, such as 30 or 32.5.",
+      outOfRange: "Choose a goal from {{min}} to {{max}} {{unit}}.",
+    },
+  },
+  month: {
+    detail_one: "1 ride · {{distance}}",
+    detail_other: "{{count}} rides · {{distance}}",
+  },
+  detail: {
+    title: "Ride",
+    rename: "Rename ride",
+    delete: "Delete ride",
+    deleteTitle: "Delete this ride?",
+    deleteMessage:
+      "“{{title}}” and its track will be gone from all your phones for good. Your totals will drop, but you keep your badges.",
+    keep: "Keep ride",
+    notFoundTitle: "This ride isn’t here",
+    notFoundMessage: "It may have been deleted, on this phone or another one.",
+    notFoundAction: "Go to History",
+    trackMissingTitle: "The track isn’t on this phone",
+    trackMissingMessage:
+      "If this ride was backed up, its map, speed and splits come back when you’re online.",
+    noTimes: "This ride has no timing along its track, so there’s no speed chart or splits.",
+  },
+  bests: {
+    title_one: "Personal best",
+    title_other: "Personal bests",
+    distance: "Longest ride",
+    movingTime: "Most time riding",
+    averageSpeed: "Fastest average",
+  },
+  speed: {
+    title: "Speed",
+    top: "Top {{speed}}",
+    description: "Speed along the ride. Average {{average}}, top {{top}}.",
+  },
+  splits: {
+    title: "Splits",
+    showAll: "See all {{count}}",
+    showMore: "See more",
+    showFewer: "See fewer",
+  },
+  gpx: {
+    export: "Export GPX",
+    failedTitle: "Couldn’t export the file",
+    failedMessage: "Check that your phone has some free space, then try again.",
+  },
+} as const;

@@ -1,0 +1,36 @@
+import { useState } from "react";
+
+import type { GpxFile } from "@/lib/gpx/gpx-file";
+import { shareGpx } from "@/lib/gpx/share-gpx";
+
+import { useAppCore } from "./use-app-core";
+import { useRider } from "./use-rider";
+import { useServices } from "./use-services";
+
+type ExportStatus = "idle" | "busy" | "failed";
+
+interface GpxExport {
+  status: ExportStatus;
+  /** Never rejects. */
+  exportFile: () => Promise<void>;
+}
+
+export function useGpxExport(createFile: () => GpxFile): GpxExport {
+  const services = useServices();
+  const { usage } = useAppCore();
+  const rider = useRider();
+  const [status, setStatus] = useState<ExportStatus>("idle");
+
+  async function exportFile(): Promise<void> {
+    setStatus("busy");
+    try {
+      await shareGpx(services, createFile(), rider?.id);
+      usage.countEvent("gpx_exported");
+      setStatus("idle");
+    } catch {
+      setStatus("failed");
+    }
+  }
+
+  return { status, exportFile };
+}
