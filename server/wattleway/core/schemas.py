@@ -18,8 +18,8 @@ from pydantic import (
 
 MAX_INT32 = 2**31 - 1
 MAX_JSON_INTEGER = 2**53 - 1
-MIN_YEAR = 1900
-MAX_YEAR = 9000
+MIN_DATETIME = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_DATETIME = datetime(9000, 1, 1, tzinfo=UTC)
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
@@ -30,8 +30,8 @@ def validate_text(text: str) -> str:
 
 
 def normalize_datetime(value: datetime) -> datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be from {MIN_YEAR} to {MAX_YEAR}")
+    if not MIN_DATETIME <= value <= MAX_DATETIME:
+        raise ValueError(f"time must be from {MIN_DATETIME} to {MAX_DATETIME}")
     return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
 
 
