@@ -1,14 +1,18 @@
 import gzip
+import shutil
 import sqlite3
 from contextlib import closing
+from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from dev.main import create_dev_app, prepare_database
+from dev.map_data import build_missing_map_data
 from dev.settings import DevSettings
 from tests.helpers import get_error
+from wattleway.routing.network_file import has_road_network
 
 
 @pytest.fixture
@@ -35,6 +39,31 @@ def basemap(settings):
     with closing(sqlite3.connect(path)) as connection, connection:
         connection.execute("CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data)")
         connection.execute("INSERT INTO tiles VALUES (6, 58, 25, ?)", [gzip.compress(b"tile")])
+
+
+@pytest.fixture
+def extract(settings):
+    settings.map_data_directory.mkdir()
+    source_path = Path(__file__).with_name("two_streets.osm")
+    shutil.copy(source_path, settings.map_data_directory / "nsw.osm.pbf")
+
+
+@pytest.mark.usefixtures("extract")
+def test_first_run_builds_the_road_network(settings):
+    build_missing_map_data(settings)
+
+    assert has_road_network(settings.road_network_directory)
+
+
+@pytest.mark.usefixtures("extract")
+def test_new_database_gets_the_streets_of_an_existing_road_network(settings, session):
+    build_missing_map_data(settings)
+    session.execute(text("DELETE FROM places"))
+    session.commit()
+
+    build_missing_map_data(settings)
+
+    assert session.scalar(text("SELECT count(*) FROM places WHERE kind = 'street'")) == 2
 
 
 def test_unreachable_database_exits_with_instructions_and_no_password(tmp_path):
