@@ -63,6 +63,13 @@ export const TYPE_STYLES = {
   row: { fontSize: 16, lineHeight: 22, weight: "semibold" },
   body: { fontSize: 15, lineHeight: 21, weight: "medium" },
   secondary: { fontSize: 13, lineHeight: 18, weight: "medium" },
+  barTitle: { fontSize: 15, lineHeight: 20, weight: "semibold", maxScale: 1.3 },
+  rowDetail: {
+    fontSize: 13,
+    lineHeight: 17,
+    weight: "semibold",
+    maxScale: 1.3,
+  },
   label: { fontSize: 12, lineHeight: 16, weight: "semibold" },
   tabLabel: { fontSize: 12, lineHeight: 15, weight: "medium", maxScale: 1.2 },
   mapCredit: { fontSize: 11, lineHeight: 13, weight: "medium", maxScale: 1 },

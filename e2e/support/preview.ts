@@ -35,3 +35,13 @@ export async function captureScreen(page, name) {
     clip: await page.locator("body").boundingBox(),
   });
 }
+
+/** Captures the screen with the app shrunk as a phone's keyboard would shrink it. */
+export async function captureWithKeyboard(page, name) {
+  const style = await page.addStyleTag({
+    content: "#root { height: 56% !important }",
+  });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await captureScreen(page, name);
+  await style.evaluate((element) => element.remove());
+}

@@ -29,3 +29,13 @@ export async function findRoutes(page, destination, start = undefined) {
   await pressButton(page, "Find routes");
   await expect(getRouteCards(page).first()).toBeVisible();
 }
+
+/** With the trip form open, presses and holds the map just above "Find routes". */
+export async function dropPin(page) {
+  const button = page.getByRole("button", { name: "Find routes" });
+  const { x, y, width } = await button.boundingBox();
+  await page.mouse.move(x + width - 40, y - 4);
+  await page.mouse.down();
+  await expect(getPlaceField(page, "Destination")).toHaveValue("Dropped pin");
+  await page.mouse.up();
+}
