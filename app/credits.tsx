@@ -12,13 +12,13 @@ const SOURCES = [
   {
     name: "openStreetMap",
     icon: "map",
-    address: "openstreetmap.org/copyright",
+    url: "https://www.openstreetmap.org/copyright",
   },
-  { name: "geoNames", icon: "city-variant", address: "www.geonames.org" },
-  { name: "elevation", icon: "terrain", address: "www.spatial.nsw.gov.au" },
-  { name: "boundary", icon: "vector-polygon", address: "www.abs.gov.au" },
-  { name: "font", icon: "format-font", address: "github.com/rsms/inter" },
-  { name: "icons", icon: "shape", address: "pictogrammers.com" },
+  { name: "geoNames", icon: "city-variant", url: "https://www.geonames.org" },
+  { name: "elevation", icon: "terrain", url: "https://www.spatial.nsw.gov.au" },
+  { name: "boundary", icon: "vector-polygon", url: "https://www.abs.gov.au" },
+  { name: "font", icon: "format-font", url: "https://github.com/rsms/inter" },
+  { name: "icons", icon: "shape", url: "https://pictogrammers.com" },
 ] as const;
 
 export default function CreditsScreen(): ReactNode {
@@ -29,16 +29,16 @@ export default function CreditsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t("privacy.credits.title")} onBack={goBack} />
       <ScrollBody hasBottomInset>
-        {SOURCES.map(({ name, icon, address }) => (
+        {SOURCES.map(({ name, icon, url }) => (
           <DocumentSection
             key={name}
             icon={icon}
             title={t(`privacy.credits.sections.${name}.title`)}
             text={t(`privacy.credits.sections.${name}.text`)}
             link={{
-              label: address,
+              label: t(`privacy.credits.sections.${name}.site`),
               icon: "arrow-top-right",
-              onPress: () => void Linking.openURL(`https://${address}`),
+              onPress: () => void Linking.openURL(url),
             }}
           />
         ))}

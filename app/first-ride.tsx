@@ -1,3 +1,4 @@
+import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,17 +19,21 @@ import { useKeyboardScroll } from "@/hooks/use-keyboard-scroll";
 import { useOpenRecord } from "@/hooks/use-open-record";
 import { useProfile } from "@/hooks/use-profile";
 import { useProfileEditor } from "@/hooks/use-profile-editor";
+import { useRider } from "@/hooks/use-rider";
 import { useWeightForm } from "@/hooks/use-weight-form";
 
 export default function FirstRideScreen(): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isGuest = useRider() === null;
   const { scrollProps } = useKeyboardScroll();
   const [ability, setAbility] = useState(useProfile().ability ?? "beginner");
   const { failure, saveFields } = useProfileEditor(useOpenRecord());
   const form = useWeightForm((weightKg) =>
     saveFields({ ability, weight_kg: weightKg }),
   );
+
+  if (isGuest) return <Redirect href="/sign-in?next=record" />;
 
   return (
     <Screen>

@@ -28,6 +28,7 @@ export default function SignInScreen(): ReactNode {
     const label = t("account.code.changeEmail");
     return (
       <SignInLayout
+        title={t("account.code.title")}
         backButton={{ icon: "arrow-left", label, onPress: showEmailStep }}
       >
         <CodeStep email={email} />
@@ -37,6 +38,7 @@ export default function SignInScreen(): ReactNode {
 
   return (
     <SignInLayout
+      title={t("account.signIn.title")}
       backButton={{ icon: "close", label: t("common.close"), onPress: goBack }}
       footer={<GuestOption onPress={goBack} />}
     >

@@ -16,13 +16,17 @@ const RESEND_DELAY_SECONDS = 30;
 interface EmailCodeEntry {
   code: string;
   failure: AccountFailure | null;
-  isVerifying: boolean;
-  canResend: boolean;
+  isResending: boolean;
   secondsUntilResend: number;
   /** Submits the code as soon as it is complete. */
   changeText: (text: string) => void;
   submitCode: () => void;
   resendCode: () => void;
+}
+
+function isCodeRefusal(error: unknown): boolean {
+  const errorCode = getErrorCode(error);
+  return errorCode === "invalid_code" || errorCode === "too_many_attempts";
 }
 
 /** The entry of the code that was just sent to `email`. */
@@ -38,7 +42,7 @@ export function useEmailCode(email: string): EmailCodeEntry {
     resending.clearFailure();
     void verification.runOperation(() =>
       session.signInWithEmailCode(email, completeCode).catch((error) => {
-        if (getErrorCode(error) === "invalid_code") setCode("");
+        if (isCodeRefusal(error)) setCode("");
         throw error;
       }),
     );
@@ -64,8 +68,7 @@ export function useEmailCode(email: string): EmailCodeEntry {
   return {
     code,
     failure: verification.failure ?? resending.failure,
-    isVerifying: verification.isBusy,
-    canResend: remainingSeconds === 0 && !resending.isBusy,
+    isResending: resending.isBusy,
     secondsUntilResend: remainingSeconds,
     changeText,
     submitCode: () => verifyCode(code),

@@ -65,7 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.tile,
-    backgroundColor: colors.page,
+    backgroundColor: colors.raised,
   },
   activeCell: { borderWidth: 2, borderColor: colors.accent },
   invalidCell: { borderColor: colors.error },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -20,7 +21,6 @@ export function CodeStep({ email }: CodeStepProps): ReactNode {
   const { code, failure, secondsUntilResend } = entry;
   const isRefused =
     failure?.kind === "invalidCode" || failure?.kind === "tooManyAttempts";
-  const canSubmit = code.length === EMAIL_CODE_LENGTH && !isRefused;
   const resendLabel =
     secondsUntilResend > 0
       ? t("account.code.resendCountdown", {
@@ -30,30 +30,35 @@ export function CodeStep({ email }: CodeStepProps): ReactNode {
 
   return (
     <>
-      <AppText role="heading" variant="sheetTitle" align="center">
-        {t("account.code.title")}
-      </AppText>
-      <AppText color="muted" align="center">
-        {t("account.code.message", { email })}
-      </AppText>
+      <View accessible>
+        <AppText color="muted" align="center">
+          {t("account.code.message")}
+        </AppText>
+        <AppText weight="bold" align="center">
+          {email}
+        </AppText>
+      </View>
       <CodeInput
         code={code}
         isInvalid={isRefused}
         onChangeText={entry.changeText}
       />
       <FailureNotice failure={failure} />
-      <Button
-        label={t(canSubmit && failure ? "common.retry" : "common.signIn")}
-        isBusy={entry.isVerifying}
-        isDisabled={!canSubmit}
-        onPress={entry.submitCode}
-      />
-      <Button
-        variant="text"
-        label={resendLabel}
-        isDisabled={!entry.canResend}
-        onPress={entry.resendCode}
-      />
+      {code.length === EMAIL_CODE_LENGTH ? (
+        <Button
+          label={t(failure ? "common.retry" : "account.signIn.signingIn")}
+          isBusy={!failure}
+          onPress={entry.submitCode}
+        />
+      ) : (
+        <Button
+          variant="text"
+          label={resendLabel}
+          isBusy={entry.isResending}
+          isDisabled={secondsUntilResend > 0}
+          onPress={entry.resendCode}
+        />
+      )}
     </>
   );
 }

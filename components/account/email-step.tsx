@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { useAccountAction } from "@/hooks/use-account-action";
@@ -51,9 +50,6 @@ export function EmailStep({
 
   return (
     <>
-      <AppText role="heading" variant="sheetTitle" align="center">
-        {t("account.signIn.title")}
-      </AppText>
       {platformSignIn && !hasUnsavedRide && (
         <PlatformSignIn service={platformSignIn} />
       )}

@@ -1,5 +1,6 @@
 import { Image } from "expo-image";
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -7,6 +8,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import logo from "@/assets/illustrations/logo.svg";
 import illustration from "@/assets/illustrations/sign-in.svg";
 import { AppText } from "@/components/ui/app-text";
+import { IconButton, type IconButtonProps } from "@/components/ui/icon-button";
 import { RADIUS, SIZE, SPACING, THEMES } from "@/constants/theme";
 import { ThemeContext } from "@/hooks/use-theme";
 
@@ -16,9 +18,14 @@ const SCENERY_ASPECT_RATIO = 390 / 258;
 const MIN_SKY_HEIGHT_FOR_NAME = 72;
 const MIN_SKY_HEIGHT_FOR_LOGO = 150;
 
-/** The illustration above the form, with as much of the brand as fits in its sky. `children` are its corner controls. */
-export function SignInHero({ children }: PropsWithChildren): ReactNode {
+interface SignInHeroProps {
+  backButton: IconButtonProps;
+}
+
+/** The illustration above the form, with as much of the brand as fits in its sky. */
+export function SignInHero({ backButton }: SignInHeroProps): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { width } = useSafeAreaFrame();
   const [height, setHeight] = useState(0);
   const skyHeight = height - width / SCENERY_ASPECT_RATIO;
@@ -38,25 +45,35 @@ export function SignInHero({ children }: PropsWithChildren): ReactNode {
           ]}
         />
         {skyHeight >= MIN_SKY_HEIGHT_FOR_NAME && (
-          <View style={[styles.brand, { height: skyHeight }]}>
-            {skyHeight >= MIN_SKY_HEIGHT_FOR_LOGO && (
-              <Image aria-hidden source={logo} style={styles.logo} />
-            )}
-            <AppText
-              variant="pageTitle"
-              weight="extrabold"
-              allowFontScaling={false}
-            >
-              {t("common.appName")}
-            </AppText>
-            <AppText color="muted" allowFontScaling={false}>
-              {t("account.signIn.tagline")}
-            </AppText>
-          </View>
+          <Brand skyHeight={skyHeight} />
         )}
-        <View style={styles.controls}>{children}</View>
+        <View style={styles.controls}>
+          <IconButton {...backButton} />
+          <IconButton
+            icon="shield-lock-outline"
+            label={t("privacy.title")}
+            onPress={() => router.navigate("/privacy")}
+          />
+        </View>
       </View>
     </ThemeContext>
+  );
+}
+
+function Brand({ skyHeight }: { skyHeight: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.brand, { height: skyHeight }]}>
+      {skyHeight >= MIN_SKY_HEIGHT_FOR_LOGO && (
+        <Image aria-hidden source={logo} style={styles.logo} />
+      )}
+      <AppText variant="pageTitle" weight="extrabold" allowFontScaling={false}>
+        {t("common.appName")}
+      </AppText>
+      <AppText color="muted" allowFontScaling={false}>
+        {t("account.signIn.tagline")}
+      </AppText>
+    </View>
   );
 }
 

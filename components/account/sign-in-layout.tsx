@@ -1,58 +1,73 @@
-import { useRouter } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppText } from "@/components/ui/app-text";
+import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton, type IconButtonProps } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useKeyboardScroll } from "@/hooks/use-keyboard-scroll";
-import { createStylesHook, useTheme } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/use-theme";
 
 import { SignInHero } from "./sign-in-hero";
 
 interface SignInLayoutProps extends PropsWithChildren {
+  title: string;
   backButton: IconButtonProps;
-  /** Hidden while the keyboard is open, to leave room for the form. */
   footer?: ReactNode;
 }
 
+/** The illustration above a form. While the keyboard is open, a header replaces it and `footer` is hidden. */
 export function SignInLayout({
+  title,
   backButton,
   footer,
   children,
 }: SignInLayoutProps): ReactNode {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen, scrollProps } = useKeyboardScroll();
-  // The dark theme's status bar is light, and would be unreadable on the illustration's sky.
-  const statusBarColor =
-    scheme === "dark" ? colors.page : colors.illustrationSky;
-  const paddingBottom = SPACING.md + (isKeyboardOpen ? 0 : insets.bottom);
+  const panelPadding = {
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.md + insets.bottom,
+  };
 
   return (
     <Screen>
-      <View style={{ height: insets.top, backgroundColor: statusBarColor }} />
+      {isKeyboardOpen ? (
+        <HeaderBar>
+          <IconButton {...backButton} />
+          <AppText
+            role="heading"
+            variant="section"
+            numberOfLines={1}
+            style={styles.headerTitle}
+          >
+            {title}
+          </AppText>
+        </HeaderBar>
+      ) : (
+        <View style={[styles.backdrop, { height: insets.top }]} />
+      )}
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        style={{ backgroundColor: statusBarColor }}
+        style={!isKeyboardOpen && styles.backdrop}
         contentContainerStyle={styles.content}
         {...scrollProps}
       >
-        <SignInHero>
-          <IconButton {...backButton} />
-          <IconButton
-            icon="shield-lock-outline"
-            label={t("privacy.title")}
-            onPress={() => router.navigate("/privacy")}
-          />
-        </SignInHero>
-        <View style={[styles.panel, { paddingBottom }]}>
+        {!isKeyboardOpen && <SignInHero backButton={backButton} />}
+        {/* View flattening could move the focused input to another native parent, which closes the keyboard. */}
+        <View
+          collapsable={false}
+          style={[styles.form, !isKeyboardOpen && [styles.panel, panelPadding]]}
+        >
+          {!isKeyboardOpen && (
+            <AppText role="heading" variant="sheetTitle" align="center">
+              {title}
+            </AppText>
+          )}
           {children}
           {!isKeyboardOpen && footer}
         </View>
@@ -62,11 +77,16 @@ export function SignInLayout({
 }
 
 const useStyles = createStylesHook((colors) => ({
+  headerTitle: { flex: 1 },
+  backdrop: { backgroundColor: colors.illustrationBackdrop },
   content: { flexGrow: 1 },
-  panel: {
+  form: {
     gap: SPACING.cardGap,
-    paddingTop: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.xl,
+  },
+  panel: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,

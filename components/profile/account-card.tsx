@@ -46,7 +46,13 @@ export function AccountCard({ rider }: AccountCardProps): ReactNode {
           <AppText variant="overline" color="onFeatureMuted">
             {t("account.profile.account")}
           </AppText>
-          <AppText variant="section" color="onFeature">
+          <AppText
+            variant="row"
+            weight="bold"
+            color="onFeature"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {rider.email ?? t("account.profile.signedIn")}
           </AppText>
         </View>
@@ -64,7 +70,7 @@ export function AccountCard({ rider }: AccountCardProps): ReactNode {
         </View>
         {canSync && (
           <TextLink
-            icon="sync"
+            icon="refresh"
             label={t("account.sync.syncNow")}
             onPress={syncNow}
           />

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   },
   controls: {
     gap: SPACING.sm,
+    marginTop: -SPACING.xs,
     paddingLeft: ROW_TEXT_INDENT,
     paddingRight: SPACING.card,
     paddingBottom: SPACING.card,

@@ -57,7 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.tile,
   },
   selectedSegment: { backgroundColor: colors.accent },

@@ -1,4 +1,3 @@
-
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";

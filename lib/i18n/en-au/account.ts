@@ -6,7 +6,7 @@ export const account = {
     emailLabel: "E-mail address",
     emailPlaceholder: "you@example.com",
     emailMissing: "Enter your e-mail address.",
-    emailMalformed: "That isn’t a full e-mail address. Check it for typos.",
+    emailMalformed: "That isn’t a full e-mail address.",
     emailOfOtherRider: "Finish your ride before you switch accounts.",
     requestCode: "E-mail me a code",
     enterEarlierCode: "I already have a code",
@@ -16,11 +16,11 @@ export const account = {
     notNow: "Not now",
   },
   code: {
-    title: "Check your e-mail",
-    message: "We sent a code to {{email}}. It works for 10 minutes.",
+    title: "Check your inbox",
+    message: "Enter the code that we sent to",
     label: "6-digit code",
     resend: "Send a new code",
-    resendCountdown: "New code in {{time}}",
+    resendCountdown: "Send a new code in {{time}}",
     changeEmail: "Change e-mail",
   },
   failure: {
@@ -42,7 +42,7 @@ export const account = {
     },
     invalidCode: {
       title: "Code not valid",
-      message: "Check the latest e-mail, or send a new code.",
+      message: "It may be mistyped or expired.",
     },
     tooManyAttempts: {
       title: "Too many attempts",
@@ -75,9 +75,9 @@ export const account = {
     label: "Ability",
     question: "How do you like to ride?",
     hint: "We’ll highlight the route that suits you.",
-    beginner: "I stick to cycleways and quiet streets.",
-    intermediate: "I’m fine with bike lanes and some traffic.",
-    confident: "I’ll ride busy roads to get there sooner.",
+    beginner: "Cycleways and quiet streets.",
+    intermediate: "Bike lanes and some traffic.",
+    confident: "Direct routes, even on busy roads.",
   },
   weight: {
     label: "Weight",
@@ -110,7 +110,7 @@ export const account = {
     },
     voice: {
       label: "Voice directions",
-      hint: "Speaks each turn when you ride a route.",
+      hint: "Speaks each turn of a route.",
     },
     about: "About",
     version: "Version",
@@ -122,7 +122,7 @@ export const account = {
     refusedChanges_one: "1 change couldn’t be backed up",
     refusedChanges_other: "{{count}} changes couldn’t be backed up",
     expired: "Backup is paused",
-    offline: "Offline. Backup resumes when you reconnect",
+    offline: "Backup resumes when you’re online",
     syncing: "Syncing",
     failed: "Can’t reach Wattleway",
     synced: "All rides backed up",
@@ -133,7 +133,7 @@ export const account = {
       label: "Location",
       "not-asked": {
         state: "Not set up",
-        hint: "Wattleway needs your location to record a ride.",
+        hint: "Allow location to record rides.",
       },
       denied: {
         state: "Not allowed",
@@ -161,7 +161,7 @@ export const account = {
     battery: {
       label: "Battery",
       hint: "Battery saving can cut a ride short. Set Wattleway to “Unrestricted” or “Don’t optimise”.",
-      action: "Open battery settings",
+      action: "Battery settings",
     },
   },
   rideInProgress: {
@@ -176,9 +176,9 @@ export const account = {
     message:
       "Your rides, badges and lessons will be here when you sign in again.",
     unsentMessage_one:
-      "It’s only on this phone. It will upload when you sign in here again, and is lost if you remove the app.",
+      "It’s only on this phone. It can’t upload until you sign in here again, and is lost if you remove the app.",
     unsentMessage_other:
-      "They’re only on this phone. They will upload when you sign in here again, and are lost if you remove the app.",
+      "They’re only on this phone. They can’t upload until you sign in here again, and are lost if you remove the app.",
     confirm: "Yes, sign out",
     confirmUnsent: "Sign out anyway",
   },

@@ -45,26 +45,32 @@ export const privacy = {
     sections: {
       openStreetMap: {
         title: "Routes and places",
+        site: "openstreetmap.org",
         text: "© OpenStreetMap contributors, under the Open Database Licence. Some regional data is © OpenMapTiles.",
       },
       geoNames: {
         title: "Suburbs and towns",
+        site: "geonames.org",
         text: "From GeoNames, under CC BY 4.0, with some names shortened.",
       },
       elevation: {
         title: "Elevation",
+        site: "spatial.nsw.gov.au",
         text: "© State of NSW (Spatial Services), under CC BY 3.0, resampled.",
       },
       boundary: {
         title: "State boundary",
+        site: "abs.gov.au",
         text: "© Australian Bureau of Statistics, under CC BY 4.0, modified.",
       },
       font: {
         title: "Typeface",
+        site: "github.com/rsms/inter",
         text: "Inter, by the Inter Project Authors, under the SIL Open Font License 1.1.",
       },
       icons: {
         title: "Icons",
+        site: "pictogrammers.com",
         text: "Material Design Icons, by Pictogrammers, under the Apache License 2.0.",
       },
     },

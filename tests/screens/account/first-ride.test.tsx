@@ -1,0 +1,108 @@
+import { expect, it, jest } from "@jest/globals";
+import { act, screen } from "expo-router/testing-library";
+
+import {
+  completeSignIn,
+  enterText,
+  pressControl,
+  renderSignedIn,
+  setOnline,
+} from "../../support/account-steps";
+import { renderApp } from "../../support/render-app";
+import { createRideFixture } from "../../support/ride-fixtures";
+
+function renderNewRider() {
+  return renderSignedIn({ profile: { ability: null } });
+}
+
+async function openQuestions() {
+  const app = await renderNewRider();
+  await pressControl("Record", "tab");
+  return app;
+}
+
+it("follows a new rider's sign-in on the way to Record", async () => {
+  await renderApp();
+  await pressControl("Record", "tab");
+
+  await completeSignIn();
+
+  expect(screen).toHavePathname("/first-ride");
+});
+
+it("sends a guest who opens its link to Sign-in", async () => {
+  await renderApp({ url: "/first-ride" });
+
+  expect(screen).toHavePathname("/sign-in");
+});
+
+it("sends the answers to the server", async () => {
+  const { services } = await openQuestions();
+
+  await pressControl(/Confident/, "radio");
+  await enterText("Weight in kilograms", "72,5");
+  await pressControl("Let’s ride");
+
+  expect(services.http.getAccount().profile).toMatchObject({
+    ability: "confident",
+    weight_kg: 72.5,
+  });
+});
+
+it("accepts a blank weight", async () => {
+  const { services } = await openQuestions();
+
+  await pressControl("Let’s ride");
+
+  expect(services.http.getAccount().profile).toMatchObject({
+    ability: "beginner",
+    weight_kg: null,
+  });
+});
+
+it("opens Record when it is answered offline", async () => {
+  const { services } = await openQuestions();
+  await setOnline(services, false);
+
+  await pressControl("Let’s ride");
+
+  expect(screen).toHavePathname("/record");
+});
+
+it.each(["Skip", "Back"])("stays closed after %j", async (buttonName) => {
+  await openQuestions();
+
+  await pressControl(buttonName);
+
+  expect(screen).toHavePathname("/record");
+});
+
+it("reports answers that cannot be stored", async () => {
+  const { services } = await openQuestions();
+  jest
+    .spyOn(services.keyValueStore, "setItem")
+    .mockRejectedValue(new Error("ENOSPC"));
+
+  await pressControl("Let’s ride");
+
+  expect(screen.getByText("Couldn’t save to this phone")).toBeVisible();
+});
+
+it.each([
+  [
+    "has chosen an ability",
+    ({ rider }) => rider.profile.updateProfile({ ability: "beginner" }),
+  ],
+  [
+    "has saved a ride",
+    ({ rider }) => rider.rides.saveRide(createRideFixture()),
+  ],
+  ["is riding", ({ core }) => core.recorder.startRide()],
+])("is not shown to a rider who %s", async (_, prepareRider) => {
+  const app = await renderNewRider();
+  await act(() => prepareRider(app));
+
+  await pressControl("Record", "tab");
+
+  expect(screen).toHavePathname("/record");
+});

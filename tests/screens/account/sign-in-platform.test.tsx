@@ -1,0 +1,88 @@
+import { expect, it, jest } from "@jest/globals";
+import { screen } from "expo-router/testing-library";
+
+import { FakePlatformSignIn } from "@/dev/fakes/fake-platform-sign-in";
+
+import { advanceTime, pressControl } from "../../support/account-steps";
+import { createFakeServices } from "../../support/create-fake-services";
+import { FAKE_EMAIL } from "../../support/fake-api";
+import { renderApp } from "../../support/render-app";
+
+const BUTTON_LABEL = "Continue with Apple";
+const FAILURE_TITLE = "That sign-in didn’t work";
+
+function createServices({
+  providers = ["apple"],
+  platformSignIn = new FakePlatformSignIn(FAKE_EMAIL),
+} = {}) {
+  const services = createFakeServices({ platformSignIn });
+  services.http.providers = providers;
+  return services;
+}
+
+async function openSignIn(services) {
+  const app = await renderApp({ url: "/sign-in", services });
+  await advanceTime();
+  return app;
+}
+
+it("signs in with the provider's token", async () => {
+  const { core } = await openSignIn(createServices());
+
+  await pressControl(BUTTON_LABEL);
+
+  expect(core.session.store.getState().rider.email).toBe(FAKE_EMAIL);
+});
+
+it.each([
+  ["the server", { providers: ["google"] }],
+  ["the build", { platformSignIn: null }],
+])("hides a provider that %s has not configured", async (_, options) => {
+  await openSignIn(createServices(options));
+
+  expect(screen.queryByText(BUTTON_LABEL)).toBeNull();
+});
+
+it("shows the provider once the server becomes reachable", async () => {
+  const services = createServices();
+  services.http.failRequests("GET /auth/methods", "unreachable", { count: 1 });
+  await openSignIn(services);
+
+  await advanceTime(5000);
+
+  expect(screen.getByText(BUTTON_LABEL)).toBeVisible();
+});
+
+it("shows no error when the dialog is cancelled", async () => {
+  await openSignIn(
+    createServices({ platformSignIn: new FakePlatformSignIn(null) }),
+  );
+
+  await pressControl(BUTTON_LABEL);
+
+  expect(screen.getByText(BUTTON_LABEL)).toBeVisible();
+  expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
+});
+
+it("reports a dialog that fails", async () => {
+  const { services } = await openSignIn(createServices());
+  jest
+    .spyOn(services.platformSignIn, "requestCredential")
+    .mockRejectedValue(new Error("ERR_REQUEST_FAILED"));
+
+  await pressControl(BUTTON_LABEL);
+
+  expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
+});
+
+it("reports a token that the server refuses", async () => {
+  const { services } = await openSignIn(createServices());
+  services.http.failRequests("POST /auth/platform", {
+    status: 401,
+    code: "invalid_platform_token",
+  });
+
+  await pressControl(BUTTON_LABEL);
+
+  expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
+});
