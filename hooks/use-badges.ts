@@ -3,6 +3,10 @@ import { useStore } from "zustand";
 
 import type { Badge } from "@/lib/api/types";
 import {
+  type BadgeCollection,
+  createBadgeCollection,
+} from "@/lib/badges/badge-collection";
+import {
   type BadgeInputs,
   type BadgeRide,
   previewRideBadges,
@@ -13,13 +17,14 @@ import { useAppCore } from "./use-app-core";
 import { useCourse } from "./use-course";
 import { useEarnedBadges } from "./use-earned-badges";
 import { useLessonProgress } from "./use-lesson-progress";
+import { useUnits } from "./use-profile";
 import { useRides } from "./use-rides";
 
 export function useBadgeDefinitions(): ContentState<Badge[]> {
   return useStore(useAppCore().badgeDefinitions.store);
 }
 
-function useBadgeInputs(): BadgeInputs {
+export function useBadgeInputs(): BadgeInputs {
   const badges = useBadgeDefinitions().content;
   const course = useCourse().content;
   const rides = useRides();
@@ -36,6 +41,12 @@ function useBadgeInputs(): BadgeInputs {
     }),
     [badges, course, rides, lessonProgress, earnedBadges],
   );
+}
+
+export function useBadgeCollection(): BadgeCollection {
+  const inputs = useBadgeInputs();
+  const units = useUnits();
+  return useMemo(() => createBadgeCollection(inputs, units), [inputs, units]);
 }
 
 /** Returns the badges that saving `draft` would award. */

@@ -23,6 +23,7 @@ function sortBadges(badges: readonly Badge[]): Badge[] {
 /** The server omits a badge until its `published_at`, so a phone's clock can neither reveal nor delay one. */
 export const BADGE_SOURCE: ContentSource<Badge[]> = {
   name: "badges",
+  isValid: Array.isArray,
   downloadContent: async (api) => sortBadges(await api.listBadges()),
   listImageUrls: (badges) => badges.map(({ icon_url }) => icon_url),
 };

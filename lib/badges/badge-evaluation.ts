@@ -1,11 +1,12 @@
 import type { Badge, Lesson, LessonProgress, UserBadge } from "@/lib/api/types";
+import { calculateRideTotals } from "@/lib/history/ride-totals";
 import { calculateTopicProgress } from "@/lib/learning/course";
 import { isLongEnoughToSave } from "@/lib/rides/ride-metrics";
 import type { NewRide } from "@/lib/rides/ride-types";
 
 export type BadgeRide = Pick<
   NewRide,
-  "id" | "distance_m" | "moving_seconds" | "co2_saved_g"
+  "id" | "distance_m" | "moving_seconds" | "kcal" | "co2_saved_g"
 >;
 
 /** Everything that decides which badges a rider has, and how near the others are. */
@@ -30,20 +31,16 @@ function measureCriteria({
   rides,
   lessonProgress,
 }: BadgeInputs): Map<Badge["criterion_type"], number> {
-  let totalMeters = 0;
-  let longestMeters = 0;
-  let totalCo2Grams = 0;
-  for (const ride of rides) {
-    totalMeters += ride.distance_m;
-    longestMeters = Math.max(longestMeters, ride.distance_m);
-    totalCo2Grams += ride.co2_saved_g;
-  }
-  // Integers are summed before dividing, so that the order of the rides cannot change a result.
+  const totals = calculateRideTotals(rides);
+  const longestMeters = rides.reduce(
+    (meters, ride) => Math.max(meters, ride.distance_m),
+    0,
+  );
   return new Map([
-    ["ride_count", rides.length],
-    ["total_km", totalMeters / 1000],
+    ["ride_count", totals.rideCount],
+    ["total_km", totals.distanceMeters / 1000],
     ["single_ride_km", longestMeters / 1000],
-    ["total_co2_kg", totalCo2Grams / 1000],
+    ["total_co2_kg", totals.co2SavedGrams / 1000],
     ["lesson_count", lessonProgress.size],
   ]);
 }

@@ -13,6 +13,8 @@ import { RetryingTask } from "@/lib/sync/retrying-task";
 export interface ContentSource<Content> {
   /** Part of the storage key, so it must never change. */
   name: string;
+  /** Returns false for a corrupt cached copy, which is then downloaded again. */
+  isValid(cached: Content): boolean;
   downloadContent(api: PublicApi, cached: Content | null): Promise<Content>;
   listImageUrls(content: Content): (string | null)[];
 }
@@ -80,7 +82,9 @@ export class ContentStore<Content extends object> {
   private async loadCachedContent(): Promise<void> {
     const { keyValueStore } = this.dependencies;
     this.storedText = await keyValueStore.getItem(this.key).catch(ignoreError);
-    this.store.setState({ content: parseStoredJson<Content>(this.storedText) });
+    const content = parseStoredJson<Content>(this.storedText);
+    if (content && this.source.isValid(content))
+      this.store.setState({ content });
   }
 
   private async downloadContent(): Promise<void> {

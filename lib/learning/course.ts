@@ -38,6 +38,8 @@ async function downloadCourse(
 
 export const COURSE_SOURCE: ContentSource<Course> = {
   name: "course",
+  isValid: ({ topics, lessons }) =>
+    Array.isArray(topics) && Array.isArray(lessons),
   downloadContent: downloadCourse,
   listImageUrls: ({ topics, lessons }) =>
     [

@@ -25,9 +25,9 @@ export const awards = {
   },
   sheet: {
     earnedOn: "Earned {{date}}",
-    conversion: "{{kilometres}} km is about {{miles}} mi.",
+    stepLabel: "{{name}}: {{status}}",
     recordRide: "Record a ride",
-    openLessons: "Go to lessons",
+    openLesson: "Take a lesson",
   },
   criteria: {
     ride_count: "Rides recorded",
@@ -72,6 +72,7 @@ export const awards = {
   },
   empty: {
     title: "Badges are on their way",
+    action: "Check again",
     message: "Keep riding. Everything you record now will count towards them.",
   },
 } as const;

@@ -1,0 +1,40 @@
+import { createRideFixture } from "@/tests/support/ride-fixtures";
+
+import { callApi, createRider, launchSignedIn } from "../support/account";
+import { dismissCelebration, expectEarnedBadge } from "../support/awards";
+import { runSql } from "../support/database";
+import { relaunchApp } from "../support/preview";
+import { expect, test } from "../support/test";
+
+test.afterEach(() => {
+  runSql(`
+    DELETE FROM user_badges WHERE badge_id = 'the-big-lap';
+    DELETE FROM badges WHERE id = 'the-big-lap';
+  `);
+});
+
+test("a new badge whose criterion the rider already meets is awarded on the next launch", async ({
+  page,
+}) => {
+  // Every test sees the badge, so only a ride that no other test's rider has may earn it.
+  const { id, ...ride } = createRideFixture({ distance_m: 14_500_000 });
+  const rider = await createRider(page);
+  await callApi(page, rider, `PUT /rides/${id}`, {
+    ...ride,
+    updated_at: new Date().toISOString(),
+  });
+  await launchSignedIn(page, { rider, url: "/awards" });
+  await expectEarnedBadge(page, "First ride");
+
+  runSql(`
+    INSERT INTO badges (id, name, description, criterion_type, threshold)
+    VALUES ('the-big-lap', 'The big lap', 'Ride around Australia in one go.', 'single_ride_km', 14500);
+  `);
+  await relaunchApp(page);
+
+  await dismissCelebration(page, ["The big lap"]);
+  await expectEarnedBadge(page, "The big lap");
+  await expect
+    .poll(() => callApi(page, rider, "GET /user-badges"))
+    .toContainEqual(expect.objectContaining({ badge_id: "the-big-lap" }));
+});
