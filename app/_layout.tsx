@@ -43,6 +43,10 @@ export default function RootLayout(): ReactNode {
         >
           <Stack.Screen name="(tabs)" />
           <Stack.Screen
+            name="ride-summary"
+            options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+          />
+          <Stack.Screen
             name="sign-in"
             options={{ animation: "slide_from_bottom" }}
           />

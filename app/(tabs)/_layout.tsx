@@ -1,30 +1,36 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 
-import { TabBar } from "@/components/shell/tab-bar";
+import { RecoveryPrompt } from "@/components/record/recovery-prompt";
+import { TabBarWithRide } from "@/components/record/tab-bar-with-ride";
 import { useOpenRecord } from "@/hooks/use-open-record";
+import { useSummaryRedirect } from "@/hooks/use-summary-redirect";
 
 export default function TabsLayout(): ReactNode {
   const openRecord = useOpenRecord();
+  useSummaryRedirect();
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="index" />
-      <Tabs.Screen
-        name="record"
-        listeners={{
-          tabPress: (event) => {
-            event.preventDefault();
-            openRecord();
-          },
-        }}
-      />
-      <Tabs.Screen name="history" />
-      <Tabs.Screen name="awards" />
-      <Tabs.Screen name="learn" />
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBarWithRide {...props} />}
+      >
+        <Tabs.Screen name="index" />
+        <Tabs.Screen
+          name="record"
+          listeners={{
+            tabPress: (event) => {
+              event.preventDefault();
+              openRecord();
+            },
+          }}
+        />
+        <Tabs.Screen name="history" />
+        <Tabs.Screen name="awards" />
+        <Tabs.Screen name="learn" />
+      </Tabs>
+      <RecoveryPrompt />
+    </>
   );
 }

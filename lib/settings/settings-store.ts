@@ -14,6 +14,9 @@ export interface Settings {
   /** A signed-in rider's units are in their profile. */
   guestUnits: Units;
   isVoiceEnabled: boolean;
+  /** If false, the map stays north-up during a ride. */
+  isHeadingUp: boolean;
+  hasSeenMountLaw: boolean;
 }
 
 export type SettingsStore = PersistedStore<Settings>;
@@ -28,6 +31,8 @@ export function createSettingsStore(
       appearance: "system",
       guestUnits: "km",
       isVoiceEnabled: true,
+      isHeadingUp: false,
+      hasSeenMountLaw: false,
     },
   );
 }

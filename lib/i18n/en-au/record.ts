@@ -160,7 +160,6 @@ export const record = {
       message:
         "It will be gone for good, and won’t count towards your totals or badges.",
       confirm: "Discard ride",
-      cancel: "Cancel",
     },
     failure: {
       storage: {

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { ButtonRow } from "@/components/ui/button-row";
+import { IconTile } from "@/components/ui/icon-tile";
+import { SPACING } from "@/constants/theme";
+
+const STATEMENTS = [
+  { key: "purpose", icon: "map-marker-path" },
+  { key: "background", icon: "cellphone-lock" },
+  { key: "end", icon: "stop-circle" },
+  { key: "server", icon: "cloud-lock" },
+] as const;
+
+/** What the app does with location. It precedes each system prompt that Record opens. */
+export function DisclosureList(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.list}>
+      {STATEMENTS.map(({ key, icon }) => (
+        <View key={key} style={styles.row}>
+          <IconTile icon={icon} />
+          <AppText style={styles.text}>{t(`record.disclosure.${key}`)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface DisclosureButtonsProps {
+  onAccept: () => void;
+  onDecline: () => void;
+}
+
+export function DisclosureButtons({
+  onAccept,
+  onDecline,
+}: DisclosureButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow
+      primary={{ label: t("record.disclosure.accept"), onPress: onAccept }}
+      secondary={{ label: t("record.disclosure.decline"), onPress: onDecline }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Sheet } from "@/components/ui/sheet";
+import { useAppCore } from "@/hooks/use-app-core";
+import {
+  useLocationPermission,
+  useWatchedLocation,
+} from "@/hooks/use-location";
+import { useRecorder } from "@/hooks/use-recorder";
+import { useSetting } from "@/hooks/use-setting";
+
+import { DisclosureButtons, DisclosureList } from "./location-disclosure";
+import { MapNotice } from "./map-notice";
+import { WarningNotice } from "./ride-warnings";
+
+/** What the rider should know before Start. */
+export function ReadyNotices(): ReactNode {
+  const { recorder } = useAppCore();
+  const hasStartError = useRecorder((state) => state.hasStartError);
+  const isSignalLost = useWatchedLocation((state) => state.signal === "lost");
+  const permission = useLocationPermission();
+
+  return (
+    <>
+      {(hasStartError || isSignalLost) && (
+        <WarningNotice
+          warning={hasStartError ? "start-failed" : "signal-lost"}
+          onRetry={() => void recorder.startRide()}
+        />
+      )}
+      <MountLawNotice />
+      {permission === "while-using" && <WhileUsingNotice />}
+    </>
+  );
+}
+
+function MountLawNotice(): ReactNode {
+  const { t } = useTranslation();
+  const [hasSeenMountLaw, setHasSeenMountLaw] = useSetting("hasSeenMountLaw");
+  if (hasSeenMountLaw) return null;
+
+  return (
+    <MapNotice
+      icon="cellphone-marker"
+      color="accent"
+      title={t("record.mountLaw.title")}
+      message={t("record.mountLaw.message")}
+      action={{
+        label: t("record.mountLaw.action"),
+        onPress: () => setHasSeenMountLaw(true),
+      }}
+    />
+  );
+}
+
+function WhileUsingNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { location } = useAppCore();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  return (
+    <>
+      <MapNotice
+        icon="alert"
+        color="warning"
+        title={t("record.whileUsing.title")}
+        message={t("record.whileUsing.message")}
+        action={{
+          label: t("record.whileUsing.action"),
+          onPress: () => setIsSheetOpen(true),
+        }}
+      />
+      {isSheetOpen && (
+        <Sheet title={t("record.disclosure.title")} onClose={closeSheet}>
+          <DisclosureList />
+          <DisclosureButtons
+            onAccept={() => {
+              closeSheet();
+              void location.requestBackgroundPermission();
+            }}
+            onDecline={closeSheet}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

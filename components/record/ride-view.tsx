@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppCore } from "@/hooks/use-app-core";
+import { useAttachedRoute } from "@/hooks/use-attached-route";
+import { useIsRiding } from "@/hooks/use-ride-status";
+import { useTouchLock } from "@/hooks/use-touch-lock";
+
+import { Dashboard } from "./dashboard";
+import { FinishSheet } from "./finish-sheet";
+import { GpsIndicator } from "./gps-indicator";
+import { GuidanceBanner } from "./guidance-banner";
+import { MapArea } from "./map-area";
+import { ReadyNotices } from "./ready-notices";
+import { RideControls } from "./ride-controls";
+import { RideWarnings } from "./ride-warnings";
+import { RouteRow } from "./route-row";
+import { SpeedRow } from "./speed-row";
+import { StartButton } from "./start-button";
+import { UnlockButton } from "./unlock-button";
+
+/** The map and dashboard, before and during a ride. The map stays mounted through Start, so it does not reload. */
+export function RideView(): ReactNode {
+  const route = useAttachedRoute();
+  const isRiding = useIsRiding();
+  const { isLocked, toggleLock } = useTouchLock();
+  const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
+  const openFinishSheet = (): void => setIsFinishSheetOpen(true);
+
+  const banner =
+    isRiding && route ? (
+      <GuidanceBanner
+        destinationName={route.destinationName}
+        isLocked={isLocked}
+        onFinish={openFinishSheet}
+      />
+    ) : (
+      <GpsIndicator />
+    );
+  const controls = isLocked ? (
+    <UnlockButton onUnlock={toggleLock} />
+  ) : (
+    <RideControls onLock={toggleLock} onFinish={openFinishSheet} />
+  );
+
+  return (
+    <>
+      <MapArea
+        banner={banner}
+        notices={
+          isRiding ? <RideWarnings isLocked={isLocked} /> : <ReadyNotices />
+        }
+        isLocked={isLocked}
+      />
+      {isRiding ? (
+        <Dashboard header={<SpeedRow />} controls={controls} />
+      ) : (
+        <ReadyDashboard />
+      )}
+      {isFinishSheetOpen && (
+        <FinishSheet onClose={() => setIsFinishSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function ReadyDashboard(): ReactNode {
+  const { routeAttachment } = useAppCore();
+  const route = useAttachedRoute();
+  const header = route && (
+    <RouteRow
+      route={route}
+      onRemove={() => void routeAttachment.detachRoute()}
+    />
+  );
+  return <Dashboard header={header} controls={<StartButton />} />;
+}

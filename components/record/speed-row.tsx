@@ -1,0 +1,121 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Figure } from "@/components/ui/figure";
+import { SPACING } from "@/constants/theme";
+import { TYPE_STYLES } from "@/constants/typography";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useGuidance } from "@/hooks/use-guidance";
+import { useUnits } from "@/hooks/use-profile";
+import { useRecorder } from "@/hooks/use-recorder";
+import { useRidePhase } from "@/hooks/use-ride-status";
+import { formatDuration } from "@/lib/format/durations";
+import { formatShortDistance, formatSpeed } from "@/lib/format/measurements";
+import type { RidePhase } from "@/lib/recording/ride-status";
+
+const UNKNOWN_SPEED_TEXT = "--";
+
+/** The current speed, or why there is none, beside what is left of the route. */
+export function SpeedRow(): ReactNode {
+  const phase = useRidePhase();
+  return (
+    <View style={styles.row}>
+      {phase === "recording" ? <CurrentSpeed /> : <PauseStatus phase={phase} />}
+      <RemainingRoute />
+    </View>
+  );
+}
+
+function CurrentSpeed(): ReactNode {
+  const { t } = useTranslation();
+  const speedKmh = useRecorder((state) => state.speedKmh);
+  const { value, unit, text } = formatSpeed(speedKmh ?? 0, useUnits());
+  const isKnown = speedKmh !== null;
+
+  return (
+    <View
+      accessible
+      aria-label={
+        isKnown ? `${t("record.speed")} ${text}` : t("record.unknownSpeed")
+      }
+    >
+      <AppText variant="label" color="muted">
+        {t("record.speed")}
+      </AppText>
+      <Figure
+        variant="speed"
+        value={isKnown ? value : UNKNOWN_SPEED_TEXT}
+        unit={unit}
+      />
+    </View>
+  );
+}
+
+interface PauseStatusProps {
+  phase: Exclude<RidePhase, "recording">;
+}
+
+function PauseStatus({ phase }: PauseStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`record.phase.${phase}`);
+  useAnnouncement(title);
+
+  return (
+    <View accessible style={styles.pauseStatus}>
+      <AppText variant="figureLarge" color="warning">
+        {title}
+      </AppText>
+      <AppText variant="secondary" weight="semibold" color="muted">
+        {t(`record.phaseHint.${phase}`)}
+      </AppText>
+    </View>
+  );
+}
+
+function RemainingRoute(): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const progress = useGuidance((state) => state.progress);
+  if (!progress || progress.status === "arrived") return null;
+
+  return (
+    <View accessible style={styles.remaining}>
+      <AppText variant="button" color="accent" align="right">
+        {t("record.route.remainingDistance", {
+          distance: formatShortDistance(progress.remainingMeters, units).text,
+        })}
+      </AppText>
+      <AppText
+        variant="secondary"
+        weight="semibold"
+        color="muted"
+        align="right"
+      >
+        {t("record.route.remainingTime", {
+          duration: formatDuration(progress.remainingSeconds),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    columnGap: SPACING.sm,
+    // The speed's line has empty space below its digits.
+    marginBottom: -SPACING.sm,
+  },
+  // As high as the speed, so that the map does not resize at each red light.
+  pauseStatus: {
+    justifyContent: "flex-end",
+    maxWidth: "100%",
+    minHeight: TYPE_STYLES.label.lineHeight + TYPE_STYLES.speed.lineHeight,
+    paddingBottom: SPACING.sm,
+  },
+  remaining: { flexGrow: 1, flexBasis: "30%", paddingBottom: SPACING.sm },
+});
