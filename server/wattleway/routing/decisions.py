@@ -12,6 +12,7 @@ from wattleway.routing.network import (
     RoadClass,
     RoadNetwork,
     has_flag,
+    is_road,
     list_exits,
 )
 from wattleway.routing.route import Route
@@ -32,10 +33,14 @@ class Decisions:
     has_side_street: BoolArray
 
 
+def classify_way_kinds(edges: RecordArray) -> IndexArray:
+    """Return the road class of each cycleway and footpath, and QUIET for every road."""
+    return np.where(is_road(edges), RoadClass.QUIET.value, edges["road_class"])
+
+
 def identify_ways(edges: RecordArray) -> IndexArray:
     """Return equal numbers for edges that a rider sees as one way: same name, same kind of way."""
-    kinds = np.where(_is_street(edges), RoadClass.QUIET.value, edges["road_class"])
-    return np.asarray(edges["name_index"] * len(RoadClass) + kinds)
+    return np.asarray(edges["name_index"] * len(RoadClass) + classify_way_kinds(edges))
 
 
 def find_decisions(network: RoadNetwork, route: Route) -> Decisions:
@@ -55,7 +60,7 @@ def find_decisions(network: RoadNetwork, route: Route) -> Decisions:
 
     is_decision = np.diff(identify_ways(route.edges)) != 0
     is_decision[junctions[is_fork | (is_turn & (is_mistakable | continues_way))]] = True
-    is_side_street = _is_street(exits) & ~has_flag(exits, EdgeFlag.CAR_PARK | EdgeFlag.TRAIL)
+    is_side_street = is_road(exits) & ~has_flag(exits, EdgeFlag.CAR_PARK | EdgeFlag.TRAIL)
     return Decisions(
         is_decision=is_decision,
         fork_sides=fork_sides,
@@ -73,11 +78,6 @@ def _list_other_exits(network: RoadNetwork, route: Route) -> tuple[IndexArray, R
         & (exit_indices != route.edge_indices[junctions + 1])
     )
     return junctions[is_other], exits[is_other]
-
-
-def _is_street(edges: RecordArray) -> BoolArray:
-    road_classes = edges["road_class"]
-    return np.asarray((road_classes != RoadClass.CYCLEWAY) & (road_classes != RoadClass.WALK))
 
 
 def _rank_prominence(edges: RecordArray) -> IndexArray:

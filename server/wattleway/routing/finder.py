@@ -7,10 +7,12 @@ from queue import Empty, LifoQueue
 
 import numpy as np
 
+from wattleway.core.geo import Coordinate
 from wattleway.routing.network import RoadNetwork
 from wattleway.routing.profiles import CostProfile
 from wattleway.routing.route import Route, create_route
-from wattleway.routing.search import Endpoint, Graph, Landmarks, Workspace, find_cheapest_path
+from wattleway.routing.search import Graph, Landmarks, Workspace, find_cheapest_path
+from wattleway.routing.snapping import snap_to_network
 
 
 class RouteFinder:
@@ -22,24 +24,27 @@ class RouteFinder:
 
     def find_route(
         self,
-        start: Endpoint,
-        destination: Endpoint,
+        start: Coordinate,
+        destination: Coordinate,
         profile: CostProfile,
         penalized_routes: Sequence[Route] = (),
     ) -> Route | None:
         """Return the cheapest route, where the edges of `penalized_routes` cost more."""
         network, index = self._network, profile.array_index
+        source = snap_to_network(network, start, profile)
+        target = snap_to_network(network, destination, profile)
         components = network.edges["component"]
-        if components[start[0].edge] != components[destination[0].edge]:
+        if not source or not target or components[source[0].edge] != components[target[0].edge]:
             return None
-        for (edge, start_fraction), (target_edge, target_fraction) in product(start, destination):
-            if edge == target_edge and start_fraction <= target_fraction:
-                return create_route(network, np.array([edge]), start, destination)
+        for first, last in product(source, target):
+            if first.edge == last.edge and first.fraction <= last.fraction:
+                return create_route(network, np.array([first.edge]), source, target)
+
         graph = Graph(network.nodes, network.edges, network.edge_costs[index], profile)
         landmarks = Landmarks(network.landmark_costs[index], network.landmark_units[index])
         with self._acquire_workspace(penalized_routes) as workspace:
-            path = find_cheapest_path(graph, landmarks, workspace, (start, destination))
-        return create_route(network, path, start, destination)
+            path = find_cheapest_path(graph, landmarks, workspace, (source, target))
+        return create_route(network, path, source, target)
 
     @contextmanager
     def _acquire_workspace(self, penalized_routes: Sequence[Route]) -> Iterator[Workspace]:

@@ -9,6 +9,8 @@ from wattleway.routing.route import Route
 from wattleway.routing.schemas import RouteLabel
 
 MAX_OVERLAP = 0.9
+# Relative to the easy route, which is the longest one shown.
+MAX_ALTERNATIVE_LENGTH_RATIO = 1.05
 
 
 def label_routes(candidates: Sequence[Route]) -> dict[RouteLabel, Route]:
@@ -29,6 +31,13 @@ def label_routes(candidates: Sequence[Route]) -> dict[RouteLabel, Route]:
 
     balanced = min(compromises, key=lambda route: route.stress)
     return {RouteLabel.EASY: easy, RouteLabel.BALANCED: balanced, RouteLabel.DIRECT: direct}
+
+
+def add_alternative(routes: dict[RouteLabel, Route], alternative: Route) -> dict[RouteLabel, Route]:
+    """Relabel `routes` with `alternative` if it is worth a card of its own."""
+    if alternative.distance_m > MAX_ALTERNATIVE_LENGTH_RATIO * routes[RouteLabel.EASY].distance_m:
+        return routes
+    return max(routes, label_routes([*routes.values(), alternative]), key=len)
 
 
 def measure_overlap(first: Route, second: Route) -> float:

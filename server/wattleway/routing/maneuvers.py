@@ -1,13 +1,14 @@
 """Turn-by-turn directions, merged as a person would give them."""
 
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 import numpy as np
 
 from wattleway.routing.arrays import FloatArray, find_true_runs
-from wattleway.routing.decisions import Decisions, find_decisions, identify_ways
+from wattleway.routing.decisions import Decisions, classify_way_kinds, find_decisions, identify_ways
 from wattleway.routing.geometry import interpolate_points, measure_bearings, subtract_bearings
-from wattleway.routing.network import EdgeFlag, RoadClass, RoadNetwork, has_flag
+from wattleway.routing.network import NO_NAME, EdgeFlag, RoadClass, RoadNetwork, has_flag
 from wattleway.routing.route import Route
 from wattleway.routing.schemas import Maneuver, ManeuverKind
 
@@ -113,14 +114,28 @@ def _classify_turn(turn: Turn, angle: float, decisions: Decisions) -> ManeuverKi
 
 
 def _drop_needless_turns(route: Route, turns: list[Turn], boundaries_m: list[float]) -> list[Turn]:
-    """Drop each `continue` onto the way last named, or onto a short way that can be ridden."""
-    way_ids = identify_ways(route.edges)
+    """Drop each `continue` that tells the rider nothing, and a turn just before the arrival."""
+    way_ids = identify_ways(route.edges).tolist()
+    way_kinds = classify_way_kinds(route.edges).tolist()
+    is_named = (route.edges["name_index"] != NO_NAME).tolist()
     kept = turns[:1]
-    for turn, next_turn in zip(turns[1:], turns[2:], strict=False):
-        length_m = boundaries_m[next_turn.first_edge] - boundaries_m[turn.exit_edge]
-        is_walked = route.edges["road_class"][turn.exit_edge] == RoadClass.WALK
-        is_new_way = way_ids[turn.exit_edge] != way_ids[kept[-1].exit_edge]
-        is_notable = is_new_way and (is_walked or length_m >= MIN_CONTINUE_LENGTH_M)
-        if turn.kind is not ManeuverKind.CONTINUE or is_notable:
+    for turn, next_turn in pairwise(turns[1:]):
+        edge, previous_edge = turn.exit_edge, kept[-1].exit_edge
+        if boundaries_m[-1] - boundaries_m[turn.first_edge] < MERGE_DISTANCE_M:
+            break
+        is_same_kind = way_kinds[edge] == way_kinds[previous_edge]
+        is_new_way = not is_same_kind or (
+            is_named[edge] and way_ids[edge] != way_ids[previous_edge]
+        )
+        is_long = boundaries_m[next_turn.first_edge] - boundaries_m[edge] >= MIN_CONTINUE_LENGTH_M
+        follows_link = (
+            not is_named[previous_edge]
+            and boundaries_m[edge] - boundaries_m[previous_edge] < MIN_CONTINUE_LENGTH_M
+        )
+        if turn.kind is not ManeuverKind.CONTINUE:
+            kept.append(turn)
+        elif is_same_kind and follows_link:
+            kept[-1] = replace(kept[-1], exit_edge=edge)
+        elif is_new_way and (is_long or way_kinds[edge] == RoadClass.WALK):
             kept.append(turn)
     return [*kept, turns[-1]]

@@ -118,6 +118,12 @@ def has_flag(edges: RecordArray, flags: EdgeFlag) -> BoolArray:
     return np.asarray(edges["flags"] & flags.value, dtype=bool)
 
 
+def is_road(edges: RecordArray) -> BoolArray:
+    """Return whether each edge is neither a cycleway nor walked."""
+    road_classes = edges["road_class"]
+    return np.asarray((road_classes != RoadClass.CYCLEWAY) & (road_classes != RoadClass.WALK))
+
+
 def list_exits(nodes: RecordArray) -> tuple[IndexArray, IndexArray]:
     """Return two parallel arrays: an index into `nodes`, and an edge that leaves that node."""
     node_indices, exit_offsets = enumerate_ranges(nodes["edge_count"])

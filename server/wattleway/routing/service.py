@@ -4,7 +4,7 @@ from pathlib import Path
 
 from wattleway.core.geo import Coordinate
 from wattleway.routing.finder import RouteFinder
-from wattleway.routing.labels import label_routes
+from wattleway.routing.labels import add_alternative, label_routes
 from wattleway.routing.network import (
     COORDINATE_UNITS_PER_DEGREE,
     NO_COMPONENT,
@@ -12,9 +12,10 @@ from wattleway.routing.network import (
 )
 from wattleway.routing.network_file import load_road_network
 from wattleway.routing.options import create_route_option
-from wattleway.routing.profiles import BALANCED_PROFILE, COST_PROFILES
+from wattleway.routing.profiles import BALANCED_PROFILE, COST_PROFILES, DIRECT_PROFILE, EASY_PROFILE
 from wattleway.routing.schemas import RouteLabel, RouteOption
-from wattleway.routing.snapping import snap_to_network
+
+ALTERNATIVE_PROFILES = (BALANCED_PROFILE, EASY_PROFILE, DIRECT_PROFILE)
 
 
 class NetworkRoutingService:
@@ -23,22 +24,20 @@ class NetworkRoutingService:
         self._finder = RouteFinder(network)
 
     def find_route_options(self, start: Coordinate, destination: Coordinate) -> list[RouteOption]:
-        source = snap_to_network(self._network, start)
-        target = snap_to_network(self._network, destination)
-        if source is None or target is None:
-            return []
         candidates = [
             route
             for profile in COST_PROFILES
-            if (route := self._finder.find_route(source, target, profile))
+            if (route := self._finder.find_route(start, destination, profile))
         ]
         if not candidates:
             return []
         routes = label_routes(candidates)
-        if len(routes) < len(RouteLabel):
-            shown_routes = list(routes.values())
-            alternative = self._finder.find_route(source, target, BALANCED_PROFILE, shown_routes)
-            routes = label_routes([*candidates, alternative]) if alternative else routes
+        for profile in ALTERNATIVE_PROFILES:
+            if len(routes) < len(RouteLabel):
+                alternative = self._finder.find_route(
+                    start, destination, profile, [*routes.values()]
+                )
+                routes = add_alternative(routes, alternative) if alternative else routes
         return [create_route_option(self._network, route, label) for label, route in routes.items()]
 
 

@@ -17,6 +17,7 @@ from wattleway.routing.network import (
     RoadClass,
     RoadNetwork,
 )
+from wattleway.routing.profiles import CostProfile
 from wattleway.routing.search import NO_EDGE, EdgePosition, Endpoint
 
 MAX_SNAP_DISTANCE_M = 2000.0
@@ -27,13 +28,16 @@ SEPARATED_FLAGS = (EdgeFlag.BRIDGE | EdgeFlag.TUNNEL | EdgeFlag.MOTORWAY).value
 SEPARATED_PENALTY_M = 50.0
 
 
-def snap_to_network(network: RoadNetwork, point: Coordinate) -> Endpoint | None:
+def snap_to_network(
+    network: RoadNetwork, point: Coordinate, profile: CostProfile
+) -> Endpoint | None:
     """Return the nearest point of a connected, permitted edge within MAX_SNAP_DISTANCE_M."""
     edge, fraction = _find_nearest_edge(
         network.edges,
         network.vertex_coordinates,
         network.block_bounds,
         Coordinate(float(point.lat), float(point.lon)),
+        profile,
     )
     if edge == NO_EDGE:
         return None
@@ -86,10 +90,12 @@ def _locate_on_line(line: NDArray[np.int32], point: Coordinate) -> tuple[float, 
 
 
 @compile_inline
-def _get_snap_penalty_m(edge: np.void) -> float:
+def _get_snap_penalty_m(edge: np.void, profile: CostProfile) -> float:
     penalty_m = SEPARATED_PENALTY_M if edge["flags"] & SEPARATED_FLAGS else 0.0
     if edge["road_class"] == RoadClass.WALK.value or edge["flags"] & EdgeFlag.CAR_PARK.value:
         penalty_m += FOOTPATH_OR_CAR_PARK_PENALTY_M
+    if edge["road_class"] == RoadClass.BUSY.value:
+        penalty_m += profile.busy_snap_penalty_m
     return penalty_m
 
 
@@ -99,6 +105,7 @@ def _find_nearest_edge(
     vertex_coordinates: NDArray[np.int32],
     block_bounds: NDArray[np.int32],
     point: Coordinate,
+    profile: CostProfile,
 ) -> tuple[int, float]:
     best_score, best_edge, best_fraction = np.inf, NO_EDGE, 0.0
     for block_distance_m, block in _list_nearby_blocks(block_bounds, point):
@@ -111,7 +118,7 @@ def _find_nearest_edge(
             first, last = edge["first_vertex"], edge["last_vertex"]
             line = vertex_coordinates[min(first, last) : max(first, last) + 1]
             distance_m, fraction = _locate_on_line(line, point)
-            score = distance_m + _get_snap_penalty_m(edge)
+            score = distance_m + _get_snap_penalty_m(edge, profile)
             if distance_m <= MAX_SNAP_DISTANCE_M and score < best_score:
                 best_score, best_edge = score, index
                 best_fraction = fraction if first < last else 1 - fraction

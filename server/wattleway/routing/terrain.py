@@ -14,6 +14,8 @@ SAMPLE_SPACING_M = 20.0
 # A triangular window of 100 m. Tiles hold whole metres, whose steps would add up to a false climb.
 SMOOTHING_WEIGHTS = np.array([1, 2, 3, 2, 1]) / 9
 MAX_PROFILE_POINT_COUNT = 200
+# A smaller undulation is within the error of the tiles.
+MIN_HEIGHT_CHANGE_M = 2.0
 
 
 @dataclass(frozen=True)
@@ -25,7 +27,12 @@ class Terrain:
 
     @property
     def ascent_m(self) -> float:
-        return float(np.maximum(np.diff(self.elevations_m), 0).sum())
+        ascent_m, reference_m = 0.0, float(self.elevations_m[0])
+        for elevation_m in self.elevations_m.tolist():
+            if abs(elevation_m - reference_m) >= MIN_HEIGHT_CHANGE_M:
+                ascent_m += max(elevation_m - reference_m, 0)
+                reference_m = elevation_m
+        return ascent_m
 
     def measure_gradients(self, boundaries_m: FloatArray) -> FloatArray:
         """Return the rise over run between consecutive distances."""

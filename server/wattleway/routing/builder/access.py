@@ -35,7 +35,7 @@ class Access(Enum):
 
 
 def get_highway(tags: Tags) -> str:
-    return tags["highway"].removesuffix("_link")
+    return tags.get("highway", "").removesuffix("_link")
 
 
 def is_set(tags: Tags, key: str) -> bool:
@@ -58,7 +58,7 @@ def get_access(tags: Tags, *, is_forward: bool) -> Access:
 
 
 def has_traffic_in_direction(tags: Tags, *, is_forward: bool) -> bool:
-    is_implied_oneway = is_roundabout(tags) or tags["highway"] == "motorway"
+    is_implied_oneway = is_roundabout(tags) or tags.get("highway") == "motorway"
     oneway = tags.get("oneway", "yes" if is_implied_oneway else "no")
     return _oneway_allows(oneway, is_forward=is_forward)
 

@@ -5,25 +5,35 @@ from scipy.sparse import csr_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
-from wattleway.routing.arrays import BoolArray, IndexArray
+from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, RecordArray
 from wattleway.routing.builder.topology import Topology
-from wattleway.routing.network import NO_COMPONENT, list_exits
+from wattleway.routing.network import NO_COMPONENT, EdgeFlag, has_flag, is_road, list_exits
 
-# A part closer than this to the main network is a gated area or a gap in the map, such as a car
-# park with no mapped entrance. A rider there can reach the street, so routes start from it.
-MIN_ISLAND_GAP_M = 150.0
+MAX_GAP_M = 150.0
 
 
-def assign_components(topology: Topology) -> None:
-    """Set `component` on the edges of the main network and of islands, else NO_COMPONENT."""
+def assign_components(topology: Topology, ferry_coordinates: FloatArray) -> None:
+    """Set `component` on the edges of the main network and of islands, else NO_COMPONENT.
+
+    An island is far from the main network, and has a street or a ferry. Any other part is a gated
+    area or a gap in the map, such as a car park with no mapped entrance. A rider there can reach
+    the main network, so routes start from it.
+    """
     edges = topology.edges
     components = _find_strong_components(topology)
     # A prohibited edge, or a one-way edge with no way back, is alone in its component.
     is_connected = np.bincount(components)[components] > 1
     lengths_m = np.bincount(components, weights=edges["length_m"] * is_connected)
     is_main = is_connected & (components == lengths_m.argmax())
-    is_island = _find_islands(topology, components, is_main, is_connected & ~is_main)
-    edges["component"] = np.where(is_main | is_island, components, NO_COMPONENT)
+
+    others, other_components = edges[is_connected & ~is_main], components[is_connected & ~is_main]
+    main_coordinates = topology.node_coordinates[np.unique(edges["end_node"][is_main])]
+    is_public_street = is_road(others) & ~has_flag(others, EdgeFlag.SERVICE_ROAD | EdgeFlag.TRAIL)
+    islands = np.setdiff1d(
+        other_components[is_public_street | _is_near(topology, others, ferry_coordinates)],
+        other_components[_is_near(topology, others, main_coordinates)],
+    )
+    edges["component"] = np.where(is_main | np.isin(components, islands), components, NO_COMPONENT)
 
 
 def _find_strong_components(topology: Topology) -> IndexArray:
@@ -39,12 +49,8 @@ def _find_strong_components(topology: Topology) -> IndexArray:
     return np.asarray(connected_components(turns, connection="strong")[1])
 
 
-def _find_islands(
-    topology: Topology, components: IndexArray, is_main: BoolArray, is_candidate: BoolArray
-) -> BoolArray:
-    edges = topology.edges
-    points = topology.project(topology.node_coordinates)
-    main_nodes = KDTree(points[np.unique(edges["end_node"][is_main])])
-    gaps_m, _ = main_nodes.query(points[edges["end_node"][is_candidate]])
-    nearby_components = components[is_candidate][gaps_m < MIN_ISLAND_GAP_M]
-    return is_candidate & ~np.isin(components, nearby_components)
+def _is_near(topology: Topology, edges: RecordArray, coordinates: FloatArray) -> BoolArray:
+    """Return whether each edge ends within MAX_GAP_M of one of `coordinates`."""
+    edge_ends = topology.project(topology.node_coordinates[edges["end_node"]])
+    distances_m, _ = KDTree(topology.project(coordinates)).query(edge_ends)
+    return np.asarray(distances_m <= MAX_GAP_M)

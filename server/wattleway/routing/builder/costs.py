@@ -12,9 +12,9 @@ from wattleway.routing.search import MIN_SIDE_TURN_DEGREES
 
 TRAFFIC_STRESS_PER_M = {
     RoadClass.CYCLEWAY: 0.0,
-    RoadClass.QUIET: 0.35,
-    RoadClass.MODERATE: 1.2,
-    RoadClass.BUSY: 8.0,
+    RoadClass.QUIET: 0.25,
+    RoadClass.MODERATE: 0.9,
+    RoadClass.BUSY: 6.5,
     RoadClass.WALK: 0.0,
 }
 TRAFFIC_FACTOR_BY_FLAG = {
@@ -23,11 +23,13 @@ TRAFFIC_FACTOR_BY_FLAG = {
     EdgeFlag.SIGNED_ROUTE: 0.7,
 }
 
-WALK_STRESS_PER_M = 8.0
+WALK_STRESS_PER_M = 8.5
+# A footway this long between junctions is usually a bush walk. Each further metre counts double.
+MAX_FOOTPATH_LENGTH_M = 200.0
 OBSTACLE_STRESS_PER_M = {
     EdgeFlag.STEPS: 60.0,
     EdgeFlag.UNSEALED: 2.5,
-    EdgeFlag.TRAIL: 3.0,
+    EdgeFlag.TRAIL: 5.5,
     EdgeFlag.CAR_PARK: 2.0,
     EdgeFlag.MOTORWAY: 0.5,
     EdgeFlag.SERVICE_ROAD: 0.3,
@@ -42,7 +44,7 @@ STRESS_PER_STEEP_DESCENT_M = 20.0
 MAX_PLAUSIBLE_GRADIENT = 0.2
 
 # A corner within an edge slows the rider, but needs no decision.
-CORNER_SHARE_OF_TURN_COST = 0.4
+CORNER_SHARE_OF_TURN_COST = 0.6
 
 
 def compute_edge_costs(topology: Topology, elevations_m: FloatArray) -> NDArray[np.float32]:
@@ -74,10 +76,11 @@ def _compute_traffic_stress(edges: RecordArray) -> FloatArray:
 
 
 def _compute_obstacle_stress(edges: RecordArray) -> FloatArray:
-    stress_per_m = np.where(edges["road_class"] == RoadClass.WALK, WALK_STRESS_PER_M, 0.0)
-    for flag, flag_stress_per_m in OBSTACLE_STRESS_PER_M.items():
-        stress_per_m[has_flag(edges, flag)] += flag_stress_per_m
-    return np.asarray(stress_per_m * edges["length_m"])
+    walked_m = edges["length_m"] * (edges["road_class"] == RoadClass.WALK)
+    stress = WALK_STRESS_PER_M * (walked_m + np.maximum(walked_m - MAX_FOOTPATH_LENGTH_M, 0))
+    for flag, stress_per_m in OBSTACLE_STRESS_PER_M.items():
+        stress += stress_per_m * edges["length_m"] * has_flag(edges, flag)
+    return np.asarray(stress, float)
 
 
 def _measure_hills(topology: Topology, elevations_m: FloatArray) -> tuple[FloatArray, FloatArray]:

@@ -12,7 +12,7 @@ from wattleway.routing.network import EdgeFlag, RoadClass, has_flag
 SIGNAL_RADIUS_M = 28.0
 ZEBRA_RADIUS_M = 8.0
 # Traffic gives way at a zebra crossing only to a rider who dismounts.
-ZEBRA_FACTOR = 0.4
+ZEBRA_FACTOR = 0.6
 HEAVY_TRAFFIC_FACTOR = 1.6
 # A divided road is crossed at two nodes, with a refuge between them.
 ONEWAY_FACTOR = 0.6

@@ -33,6 +33,7 @@ class Ways:
     # For each way, an index into `names`, which starts with the empty name.
     name_indices: IndexArray
     names: list[str]
+    ferry_coordinates: FloatArray
 
 
 @dataclass(frozen=True)
@@ -48,8 +49,8 @@ def read_ways(extract_path: Path) -> Ways:
     layer = read_layer(
         extract_path,
         "lines",
-        (*WAY_TAG_KEYS, "name", "ref"),
-        where="highway IS NOT NULL",
+        (*WAY_TAG_KEYS, "name", "ref", "route"),
+        where="highway IS NOT NULL OR route = 'ferry'",
         area_keys=(),
     )
     directions = _classify_directions(layer)
@@ -77,6 +78,7 @@ def read_ways(extract_path: Path) -> Ways:
         directions=directions,
         name_indices=np.array(name_indices),
         names=list(index_by_name),
+        ferry_coordinates=shapely.get_coordinates(layer.geometries[layer.tags["route"] == "ferry"]),
     )
 
 

@@ -35,7 +35,7 @@ def build_road_network(
 
     report_step("Applying turn restrictions")
     forbid_turns(topology, read_turn_restrictions(extract_path), tagged.barriers)
-    assign_components(topology)
+    assign_components(topology, ways.ferry_coordinates)
     if (topology.edges["component"] == NO_COMPONENT).all():
         raise ExtractError(f"extract_path={extract_path} contains no connected routable ways")
 

@@ -6,7 +6,7 @@ from numpy.typing import NDArray
 
 from wattleway.routing.arrays import RecordArray
 from wattleway.routing.builder.topology import Topology
-from wattleway.routing.network import NO_NAME, EdgeFlag, RoadClass, has_flag, list_vertices
+from wattleway.routing.network import NO_NAME, EdgeFlag, has_flag, is_road, list_vertices
 
 MAX_STREET_DISTANCE_M = 20.0
 MIN_PATH_LENGTH_M = 15.0
@@ -18,9 +18,11 @@ SAMPLE_FRACTIONS = (0.2, 0.5, 0.8)
 def name_sidepaths(topology: Topology) -> None:
     edges = topology.edges
     is_forward = edges["first_vertex"] < edges["last_vertex"]
-    is_path = np.isin(edges["road_class"], (RoadClass.CYCLEWAY, RoadClass.WALK))
+    is_path = ~is_road(edges)
     is_named = edges["name_index"] != NO_NAME
-    streets = edges[is_forward & is_named & ~is_path & ~has_flag(edges, EdgeFlag.TUNNEL)]
+    streets = edges[
+        is_forward & is_named & ~is_path & ~has_flag(edges, EdgeFlag.TUNNEL | EdgeFlag.MOTORWAY)
+    ]
     path_indices = np.flatnonzero(
         is_forward & is_path & ~is_named & (edges["length_m"] >= MIN_PATH_LENGTH_M)
     )

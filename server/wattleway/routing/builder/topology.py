@@ -1,6 +1,7 @@
 """Splits ways into nodes and directed edges. GDAL gives no node ids, so ways join by coordinate."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 from numpy.typing import NDArray
@@ -39,7 +40,7 @@ class Topology:
     def start_nodes(self) -> IndexArray:
         return self.edges["end_node"][self.edges["reverse_edge"]]
 
-    @property
+    @cached_property
     def node_coordinates(self) -> FloatArray:
         return self.coordinates[self.edges["first_vertex"][self.nodes["first_edge"]]]
 
@@ -54,8 +55,8 @@ class Topology:
         return np.isin(np.arange(len(self.nodes)), self.find_nodes(coordinates))
 
     def project(self, coordinates: FloatArray) -> FloatArray:
-        """Convert to metres on a plane, which is within about 10% across a state."""
-        longitude_scale = np.cos(np.radians(self.coordinates[0, 1]))
+        """Convert to metres on a plane: exact at the median latitude, within 7% across NSW."""
+        longitude_scale = np.cos(np.radians(np.median(self.node_coordinates[:, 1])))
         return coordinates * np.array([longitude_scale, 1]) * METERS_PER_DEGREE
 
 
