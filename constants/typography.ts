@@ -60,6 +60,7 @@ export const TYPE_STYLES = {
   },
   section: { fontSize: 17, lineHeight: 22, weight: "extrabold" },
   button: { fontSize: 17, lineHeight: 22, weight: "bold" },
+  reading: { fontSize: 17, lineHeight: 25, weight: "medium" },
   row: { fontSize: 16, lineHeight: 22, weight: "semibold" },
   body: { fontSize: 15, lineHeight: 21, weight: "medium" },
   secondary: { fontSize: 13, lineHeight: 18, weight: "medium" },

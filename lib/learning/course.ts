@@ -33,6 +33,10 @@ async function downloadCourse(
   const lessons = changes.all_lesson_ids.flatMap(
     (id) => lessonsById.get(id) ?? [],
   );
+  // A cursor from a database that has since been replaced can skip lessons that were never cached.
+  if (cached && lessons.length < changes.all_lesson_ids.length) {
+    return downloadCourse(api, null);
+  }
   return { topics, lessons, cursor: changes.cursor };
 }
 

@@ -7,7 +7,7 @@ export function selectRouteLessons(
   progressByLessonId: ReadonlyMap<string, LessonProgress>,
 ): Lesson[] {
   const matches = lessons.filter(({ route_features }) =>
-    route_features.some((feature) => features.includes(feature)),
+    features.some((feature) => route_features.includes(feature)),
   );
   return [
     ...matches.filter(({ id }) => !progressByLessonId.has(id)),

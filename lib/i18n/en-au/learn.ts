@@ -48,13 +48,14 @@ export const learn = {
   },
   lesson: {
     title: "Lesson",
+    close: "Close lesson",
     done: "Done",
     upNext: "Up next",
     position: "{{number}} of {{total}}",
     next: "Next",
     startQuiz: "Start the quiz",
     kind: { law: "The law", advice: "Advice" },
-    sources: "Sources for this lesson",
+    sources: "Lesson sources: {{rules}}",
     factsDate: "Facts as of {{date}}.",
   },
   quiz: {
@@ -87,24 +88,28 @@ export const learn = {
     failed: "Not this time",
     correct: "correct",
     score: "{{correctCount}} of {{questionCount}} correct",
-    summary:
-      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%, or {{requiredCount}} of {{questionCount}}.",
+    scorePercent: "You scored {{scorePercent}}%.",
+    passMark:
+      "The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}.",
     missed: "Worth another look",
     review: "Read again",
     nextLesson: "Next lesson",
     upNext: "Up next: {{title}}",
-    guest: {
-      title: "Sign in to keep this result",
-      message: "We’ll tick the lesson off and count it towards your badges.",
-    },
-    queued: {
-      title: "Saved on this phone",
-      message: "It will be added to your account when you’re back online.",
-    },
-    saveFailed: {
-      title: "We couldn’t save your result",
-      message: "This phone may be out of space. Free some up, then save again.",
-      action: "Save again",
+    saveAgain: "Save again",
+    saveStatus: {
+      guest: {
+        title: "Sign in to keep this result",
+        message: "We’ll tick the lesson off and count it towards your badges.",
+      },
+      saved: {
+        title: "Saved on this phone",
+        message: "It will be added to your account when you’re back online.",
+      },
+      failed: {
+        title: "We couldn’t save your result",
+        message:
+          "This phone may be out of space. Free some up, then save again.",
+      },
     },
   },
   routeLessons: {

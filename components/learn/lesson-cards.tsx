@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { ActionBar } from "@/components/ui/action-bar";
+import { ButtonRow } from "@/components/ui/button-row";
+import { usePager } from "@/hooks/use-pager";
+import type { Lesson } from "@/lib/api/types";
+
+import { CardContent } from "./card-content";
+import { LessonHeader } from "./lesson-header";
+import { LessonSources } from "./lesson-sources";
+import { ReadingPage } from "./reading-page";
+
+interface LessonCardsProps {
+  lesson: Lesson;
+  onStartQuiz: () => void;
+}
+
+export function LessonCards({
+  lesson,
+  onStartQuiz,
+}: LessonCardsProps): ReactNode {
+  const { t } = useTranslation();
+  const { width } = useSafeAreaFrame();
+  const count = lesson.cards.length;
+  const { pageIndex, showPage, scrollViewProps } = usePager(count, width);
+  const backButton = {
+    label: t("common.back"),
+    onPress: () => showPage(pageIndex - 1),
+  };
+  const forwardButton =
+    pageIndex < count - 1
+      ? {
+          label: t("learn.lesson.next"),
+          onPress: () => showPage(pageIndex + 1),
+        }
+      : { label: t("learn.lesson.startQuiz"), onPress: onStartQuiz };
+
+  return (
+    <>
+      <LessonHeader title={lesson.title} step={{ index: pageIndex, count }} />
+      <ScrollView testID="lesson-cards" {...scrollViewProps}>
+        {lesson.cards.map((card, index) => (
+          <View
+            key={index}
+            aria-hidden={index !== pageIndex}
+            style={[styles.page, { width }]}
+          >
+            <ReadingPage>
+              <CardContent card={card} />
+              <LessonSources lesson={lesson} />
+            </ReadingPage>
+          </View>
+        ))}
+      </ScrollView>
+      <ActionBar>
+        <ButtonRow
+          primary={forwardButton}
+          secondary={pageIndex > 0 ? backButton : undefined}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { height: "100%" },
+});

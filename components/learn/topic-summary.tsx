@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { ServerImage } from "@/components/ui/server-image";
+import { RADIUS, SPACING } from "@/constants/theme";
+import type { TopicOutline } from "@/lib/learning/topic-outline";
+
+const THUMBNAIL_SIZE = 72;
+
+interface TopicSummaryProps extends PropsWithChildren {
+  outline: TopicOutline;
+  hasThumbnail?: boolean;
+}
+
+/** A topic's title and progress. `children` come at the end of the row. */
+export function TopicSummary({
+  outline: { topic, progress, statusText },
+  hasThumbnail = true,
+  children,
+}: TopicSummaryProps): ReactNode {
+  const { completedCount, lessonCount, isComplete } = progress;
+  return (
+    <View style={styles.row}>
+      {hasThumbnail && (
+        <ServerImage
+          url={topic.image_url}
+          contentFit="cover"
+          fallback={<IconTile icon="school" size={THUMBNAIL_SIZE} />}
+          style={styles.thumbnail}
+        />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="section">{topic.title}</AppText>
+        <View style={styles.status}>
+          {isComplete && <Icon name="check-circle" size={16} color="accent" />}
+          <AppText
+            variant="secondary"
+            weight={isComplete ? "bold" : "medium"}
+            color={isComplete ? "accent" : "muted"}
+            style={styles.statusText}
+          >
+            {statusText}
+          </AppText>
+        </View>
+        {lessonCount > 0 && (
+          <ProgressBar
+            fraction={completedCount / lessonCount}
+            label={topic.title}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    aspectRatio: 1,
+    borderRadius: RADIUS.tile,
+  },
+  texts: { flex: 1, gap: SPACING.xxs },
+  status: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    marginBottom: SPACING.xs,
+  },
+  statusText: { flexShrink: 1 },
+});
