@@ -13,10 +13,15 @@ export interface Metric extends Pick<FigureProps, "value" | "unit"> {
 
 interface MetricRowProps {
   metrics: readonly Metric[];
+  /** A lower value keeps large text in one row, with unequal columns. */
+  minColumnWidth?: `${number}%`;
 }
 
 /** Labelled figures in centred columns. Columns wrap when large text does not fit. */
-export function MetricRow({ metrics }: MetricRowProps): ReactNode {
+export function MetricRow({
+  metrics,
+  minColumnWidth = "33%",
+}: MetricRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -25,7 +30,7 @@ export function MetricRow({ metrics }: MetricRowProps): ReactNode {
           key={label}
           accessible
           aria-label={[label, value, unit].join(" ").trim()}
-          style={styles.column}
+          style={[styles.column, { minWidth: minColumnWidth }]}
         >
           <AppText variant="label" color="muted" align="center">
             {label}
@@ -46,7 +51,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   column: {
     flexGrow: 1,
-    minWidth: "33%",
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.xxs,
     // The negative margin moves the first column's border outside the row, where it is clipped.
