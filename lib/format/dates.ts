@@ -17,9 +17,14 @@ export function formatDate(timestamp: string): string {
   return format(timestamp, "d MMM yyyy");
 }
 
+/** Formats a time of day: "9:01 am". */
+export function formatTime(timestamp: string): string {
+  return format(timestamp, "h:mm aaa");
+}
+
 /** Formats the start of a ride in a list that shows the year: "Today, 9:01 am", "Wed 6 Jan, 5:32 pm". */
 export function formatShortRideStart(startedAt: string, nowMs: number): string {
-  const time = format(startedAt, "h:mm aaa");
+  const time = formatTime(startedAt);
   const dayCount = differenceInCalendarDays(nowMs, startedAt);
   if (dayCount === 0) return i18n.t("history.start.today", { time });
   if (dayCount === 1) return i18n.t("history.start.yesterday", { time });

@@ -1,4 +1,4 @@
-import { lightFormat } from "date-fns";
+import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
 
 import type { LatLon } from "@/lib/geo/coordinates";
@@ -74,7 +74,7 @@ function listTimedSegments(ride: SavedRide): GpxPoint[][] {
 
 /** Returns GPX 1.1 with one segment for each stretch between pauses. */
 export function createRideGpx(ride: SavedRide): GpxFile {
-  const date = lightFormat(new Date(ride.started_at), "yyyy-MM-dd");
+  const date = format(ride.started_at, "yyyy-MM-dd");
   return {
     name: createFileName(`${date} ${ride.title}`),
     text: serializeTrack(ride.title, listTimedSegments(ride)),

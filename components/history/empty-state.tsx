@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import emptyHistoryIllustration from "@/assets/illustrations/empty-history.svg";
+import { StateMessage } from "@/components/ui/state-message";
+import { useOpenRecord } from "@/hooks/use-open-record";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+
+import { FirstPullState } from "./first-pull-state";
+
+export function EmptyState(): ReactNode {
+  const { t } = useTranslation();
+  const openRecord = useOpenRecord();
+  if (!useSyncStatus().hasCompletedFirstPull) return <FirstPullState />;
+
+  return (
+    <StateMessage
+      graphic={{ illustration: emptyHistoryIllustration }}
+      title={t("history.empty.title")}
+      message={t("history.empty.message")}
+      action={{
+        label: t("history.empty.action"),
+        icon: "radiobox-marked",
+        onPress: openRecord,
+      }}
+    />
+  );
+}

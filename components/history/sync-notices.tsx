@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
+import { Notice } from "@/components/ui/notice";
+import { useBackup } from "@/hooks/use-backup";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useIsSessionExpired } from "@/hooks/use-rider";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+import type { Rider } from "@/lib/auth/rider";
+import { listEntries, type SyncQueueState } from "@/lib/sync/sync-queue";
+
+interface PullNoticeProps {
+  hasRefreshFailed: boolean;
+}
+
+/** Gives the main reason, if any, why the list may lack rides from the account. */
+export function PullNotice({ hasRefreshFailed }: PullNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isExpired = useIsSessionExpired();
+  const { hasCompletedFirstPull } = useSyncStatus();
+
+  if (isExpired) return <SessionExpiredNotice />;
+  if (hasRefreshFailed) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-off-outline"
+        title={t(isOnline ? "history.refresh.failedTitle" : "common.offline")}
+        message={t("history.refresh.failedMessage")}
+      />
+    );
+  }
+  if (hasCompletedFirstPull) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-download-outline"
+      title={t("history.firstPull.incompleteTitle")}
+      message={t("history.firstPull.incompleteMessage")}
+    />
+  );
+}
+
+function countRefusedRides(state: SyncQueueState): number {
+  return listEntries(state).filter(
+    (entry) => entry.kind === "ride" && entry.isRefused && !entry.isDeletion,
+  ).length;
+}
+
+interface RefusedRidesNoticeProps {
+  rider: Rider;
+}
+
+export function RefusedRidesNotice({
+  rider,
+}: RefusedRidesNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const count = useStore(rider.sync.queue.store, countRefusedRides);
+  const { syncNow } = useBackup(rider);
+  if (count === 0) return null;
+
+  return (
+    <Notice
+      tone="error"
+      icon="cloud-alert"
+      title={t("history.sync.refusedTitle", { count })}
+      message={t("history.sync.refusedMessage", { count })}
+      action={{ label: t("common.retry"), onPress: syncNow }}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { SPACING } from "@/constants/theme";
+import { formatTimer } from "@/lib/format/durations";
+import { formatSpeed, type Units } from "@/lib/format/measurements";
+import { formatCompactDistance } from "@/lib/history/compact-distance";
+import type { Split } from "@/lib/history/splits";
+
+interface SplitRowProps {
+  split: Split;
+  fastestKmh: number;
+  units: Units;
+}
+
+export const SplitRow = memo(function SplitRow({
+  split,
+  fastestKmh,
+  units,
+}: SplitRowProps): ReactNode {
+  const distance = formatCompactDistance(split.endMeters, units).text;
+  const speed = formatSpeed(split.speedKmh, units).text;
+  const time = formatTimer(split.movingSeconds);
+  const fraction = fastestKmh > 0 ? split.speedKmh / fastestKmh : 0;
+
+  return (
+    <View
+      accessible
+      aria-label={`${distance}, ${speed}, ${time}`}
+      style={styles.row}
+    >
+      <AppText
+        variant="secondary"
+        weight="semibold"
+        color="muted"
+        style={styles.distance}
+      >
+        {distance}
+      </AppText>
+      <View aria-hidden style={styles.bar}>
+        <ProgressBar fraction={fraction} label={speed} />
+      </View>
+      <AppText
+        variant="secondary"
+        color="muted"
+        align="right"
+        style={styles.speed}
+      >
+        {speed}
+      </AppText>
+      <AppText
+        variant="secondary"
+        weight="bold"
+        align="right"
+        style={styles.time}
+      >
+        {time}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  distance: { minWidth: 54, fontVariant: ["tabular-nums"] },
+  bar: { flex: 1 },
+  speed: { flexShrink: 1, minWidth: 70, fontVariant: ["tabular-nums"] },
+  time: { minWidth: 40, fontVariant: ["tabular-nums"] },
+});

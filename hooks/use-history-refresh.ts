@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+
+import type { Rider } from "@/lib/auth/rider";
+
+import { usePullToRefresh } from "./use-pull-to-refresh";
+
+interface HistoryRefresh extends ReturnType<typeof usePullToRefresh> {
+  /** True from a refresh whose pull failed until any pull succeeds. */
+  hasFailed: boolean;
+}
+
+export function useHistoryRefresh({ sync }: Rider): HistoryRefresh {
+  const [hasFailed, setHasFailed] = useState(false);
+  const pullToRefresh = usePullToRefresh(async () => {
+    await sync.syncNow();
+    setHasFailed(sync.store.getState().hasFailed);
+  });
+
+  useEffect(() => sync.subscribeToPulls(() => setHasFailed(false)), [sync]);
+
+  return { ...pullToRefresh, hasFailed };
+}

@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+
+import type { AccountFailure } from "@/lib/account/account-failure";
+import type { RideSummary } from "@/lib/rides/ride-types";
+
+import { useAccountAction } from "./use-account-action";
+import { useRider } from "./use-rider";
+
+export interface RideDeletion {
+  isConfirming: boolean;
+  setIsConfirming: (isConfirming: boolean) => void;
+  isBusy: boolean;
+  failure: AccountFailure | null;
+  /** Kept so that the screen does not flash "not found" while it closes. */
+  deletedRide: RideSummary | undefined;
+  /** Deletes `ride` and returns to History. It never rejects. */
+  deleteRide: (ride: RideSummary) => Promise<void>;
+}
+
+export function useRideDeletion(): RideDeletion {
+  const router = useRouter();
+  const rider = useRider();
+  const { isBusy, failure, runOperation } = useAccountAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [deletedRide, setDeletedRide] = useState<RideSummary>();
+
+  return {
+    isConfirming,
+    setIsConfirming,
+    isBusy,
+    failure,
+    deletedRide: failure ? undefined : deletedRide,
+    deleteRide: (ride) =>
+      runOperation(async () => {
+        setDeletedRide(ride);
+        await rider?.rides.deleteRide(ride.id);
+        setIsConfirming(false);
+        router.dismissTo("/history");
+      }),
+  };
+}
