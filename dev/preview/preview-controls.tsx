@@ -1,7 +1,6 @@
 import type { AppCore } from "@/lib/app-core";
 import { createRoot } from "react-dom/client";
 
-
 import { DeviceControls } from "./device-controls";
 import { GpsControls } from "./gps/gps-controls";
 import { PlaybackControls } from "./gps/playback-controls";
@@ -21,7 +20,7 @@ export function mountPreviewControls(core: AppCore): void {
       <ServerControls />
       <TestLoginControls />
       <GpsControls />
-      <PlaybackControls routeAttachment={core.routeAttachment} />
+      <PlaybackControls core={core} />
       <DeviceControls />
     </details>,
   );

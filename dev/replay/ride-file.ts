@@ -1,12 +1,18 @@
 import { readFileSync } from "node:fs";
+import { resolve } from "node:path";
 
 import type { LocationFix } from "@/lib/location/location-fix";
 import Papa from "papaparse";
 
-
 export type RideRow =
   | { event: "pause" | "resume"; timestampMs: number }
   | ({ event: "fix" } & LocationFix);
+
+/** Real rides and their `manifest.json`. They are not part of the repository. */
+export const RIDES_DIRECTORY = resolve(
+  process.env.DEV_DATA_DIRECTORY ?? "../shared",
+  "rides",
+);
 
 const COLUMN_NAMES = [
   "event",
@@ -73,9 +79,14 @@ function parseRow(
   };
 }
 
-/** Reads a CSV file of fixes and taps. Throws an error that names the line and value that it cannot read. */
-export function readRideFile(path: string): RideRow[] {
-  const { data } = Papa.parse<string[]>(readFileSync(path, "utf8"));
+/** Parses rows of fixes and taps. Throws an error that names the line and value that it cannot read. */
+export function parseRideCsv(text: string): RideRow[] {
+  // Detecting the delimiter needs empty lines skipped, and line numbers need them kept.
+  const { delimiter } = Papa.parse(text, {
+    preview: 1,
+    skipEmptyLines: true,
+  }).meta;
+  const { data } = Papa.parse<string[]>(text, { delimiter });
   const lines = data.map((cells) =>
     cells.map((cell) => cell.trim().toLowerCase()),
   );
@@ -95,4 +106,8 @@ export function readRideFile(path: string): RideRow[] {
   );
   if (rows.length === 0) throw new Error("no rows after the header line");
   return rows;
+}
+
+export function readRideFile(path: string): RideRow[] {
+  return parseRideCsv(readFileSync(path, "utf8"));
 }

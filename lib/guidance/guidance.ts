@@ -40,6 +40,7 @@ interface ActiveRoute {
 }
 
 const AUTO_REROUTE_DELAY_MS = 20_000;
+const PROGRESS_SAVE_INTERVAL_METERS = 100;
 
 /** Guides a ride along the attached route. Fixes drive it, so it needs no screen and no timer. */
 export class Guidance {
@@ -148,10 +149,15 @@ export class Guidance {
 
   private publishProgress(progress: RouteProgress): void {
     const { routeAttachment, services } = this.dependencies;
-    if (progress.status === "on-route")
+    const hasNewStatus =
+      progress.status !== this.store.getState().progress?.status;
+    const unsavedMeters =
+      progress.progressMeters -
+      (routeAttachment.getStoredProgressMeters() ?? 0);
+    if (hasNewStatus || unsavedMeters >= PROGRESS_SAVE_INTERVAL_METERS) {
       void routeAttachment.saveProgress(progress.progressMeters);
-    if (progress.status === this.store.getState().progress?.status)
-      return this.store.setState({ progress });
+    }
+    if (!hasNewStatus) return this.store.setState({ progress });
 
     if (progress.status === "off-route")
       services.haptics.playFeedback("warning");

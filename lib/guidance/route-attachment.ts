@@ -18,7 +18,6 @@ interface RouteAttachmentState {
 const DIRECTORY = getDevicePath("attached-route");
 const ROUTE_PATH = `${DIRECTORY}/route.json`;
 const PROGRESS_PATH = `${DIRECTORY}/progress.json`;
-const PROGRESS_WRITE_INTERVAL_METERS = 100;
 
 /** The route that the next or current ride follows, and how far along it the rider is. */
 export class RouteAttachment {
@@ -52,10 +51,6 @@ export class RouteAttachment {
   }
 
   async saveProgress(progressMeters: number): Promise<void> {
-    const changeMeters = Math.abs(
-      progressMeters - (this.storedProgressMeters ?? Infinity),
-    );
-    if (changeMeters < PROGRESS_WRITE_INTERVAL_METERS) return;
     this.storedProgressMeters = progressMeters;
     await this.accessFiles(() =>
       this.fileStore.write(PROGRESS_PATH, JSON.stringify(progressMeters)),

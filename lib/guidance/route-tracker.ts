@@ -28,6 +28,8 @@ const JOIN_METERS = 25;
 const JOIN_MAX_HEADING_ERROR_DEGREES = 60;
 const MAX_RETREAT_FROM_START_METERS = 100;
 const ARRIVAL_METERS = 25;
+// Keeps a turn on the banner while the rider waits at its intersection.
+const MANEUVER_PASSED_METERS = 15;
 const SEARCH_MARGIN_METERS = 40;
 
 // Matching costs, in metres of deviation.
@@ -52,10 +54,12 @@ export class RouteTracker {
     this.line = measureLine(option.geometry.coordinates.map(toLatLon));
     this.status = storedProgressMeters === null ? "approaching" : "on-route";
     this.progressMeters = storedProgressMeters ?? 0;
+    if (storedProgressMeters === getLengthMeters(this.line)) this.markArrived();
   }
 
   addMotion(motion: RiderMotion): void {
-    if (this.status === "arrived") return;
+    const isDrift = this.lastMatchedMotion !== null && motion.speedKmh === 0;
+    if (this.status === "arrived" || isDrift) return;
     const match = this.lastMatchedMotion
       ? this.matchNearProgress(this.lastMatchedMotion, motion)
       : this.matchAnywhere(motion);
@@ -76,13 +80,18 @@ export class RouteTracker {
       line[maneuver.coordinate_index]!.offsetMeters;
     const nextManeuver =
       option.maneuvers.find(
-        (maneuver) => getOffsetMeters(maneuver) > progressMeters,
+        (maneuver) =>
+          maneuver.kind !== "depart" &&
+          getOffsetMeters(maneuver) + MANEUVER_PASSED_METERS > progressMeters,
       ) ?? option.maneuvers.at(-1)!;
     const remainingMeters = getLengthMeters(line) - progressMeters;
     return {
       status,
       nextManeuver,
-      metersToManeuver: getOffsetMeters(nextManeuver) - progressMeters,
+      metersToManeuver: Math.max(
+        0,
+        getOffsetMeters(nextManeuver) - progressMeters,
+      ),
       progressMeters,
       remainingMeters,
       remainingSeconds:

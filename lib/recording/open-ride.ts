@@ -104,8 +104,8 @@ export class OpenRide {
   }
 
   resumeRide(): void {
+    if (this.isRecovered || !this.needsTracking()) this.resetSignalMonitor();
     this.isRecovered = false;
-    this.resetSignalMonitor();
     if (this.status === "paused") this.recordEvent({ kind: "resume" });
   }
 

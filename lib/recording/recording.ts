@@ -5,13 +5,13 @@ import { type RiderMotion, TrackBuilder } from "./track-builder";
 
 export type RecordingStatus = "recording" | "paused" | "finished";
 
-/** The moment of a tap, on the device clock and since Start. */
-interface Tap {
+/** The time of Pause or Finish, on the device clock and since Start. */
+interface StopTime {
   atMs: number;
   timeOffsetMs: number;
 }
 
-/** The state of one ride. It depends only on the log entries applied to it, so replaying them restores it. */
+/** The state of one ride. Its track and totals depend only on the log entries, so replaying them restores it. */
 export class Recording {
   status: RecordingStatus = "recording";
   finishDetails: FinishDetails | null = null;
@@ -20,8 +20,8 @@ export class Recording {
   readonly track = new TrackBuilder();
 
   private readonly filter: FixFilter;
-  private lastStop: Tap | null = null;
-  private lastResume: Tap | null = null;
+  private lastStop: StopTime | null = null;
+  private resumedAtMs: number | null = null;
 
   constructor(readonly startedAtMs: number) {
     this.timeline = new RideTimeline(startedAtMs);
@@ -36,21 +36,21 @@ export class Recording {
   applyEntry(entry: LogEntry): RiderMotion[] | null {
     if (entry.kind === "relaunch") this.timeline.advanceTo(entry.atMs, false);
     else this.advanceClock(entry.atMs);
-    const tap = { atMs: entry.atMs, timeOffsetMs: this.timeline.timeOffsetMs };
+    const time = { atMs: entry.atMs, timeOffsetMs: this.timeline.timeOffsetMs };
 
     switch (entry.kind) {
       case "fix":
-        return this.wasTakenWhileRecording(entry.fix)
+        return this.wasTakenWhileRecording(entry.fix.timestampMs, entry.atMs)
           ? this.addFix(entry.fix)
           : null;
       case "pause":
         this.status = "paused";
-        this.lastStop = tap;
+        this.lastStop = time;
         break;
       case "resume":
         this.status = "recording";
         this.lastStop = null;
-        this.lastResume = tap;
+        this.resumedAtMs = entry.atMs;
         this.startSegment(entry.atMs);
         break;
       case "relaunch":
@@ -58,7 +58,7 @@ export class Recording {
         break;
       case "finish":
         this.status = "finished";
-        this.lastStop ??= tap;
+        this.lastStop ??= time;
         this.finishDetails = entry;
         if (entry.isRecovered) this.startSegment(entry.atMs);
         break;
@@ -98,17 +98,27 @@ export class Recording {
   }
 
   /** Fixes can be delivered after a tap that they precede, so their timestamps decide, unless those are faulty. */
-  private wasTakenWhileRecording({ timestampMs }: RecordedFix): boolean {
-    const { lastResume, lastStop, timeline } = this;
-    if (this.filter.hasClockFault) return this.status === "recording";
+  private wasTakenWhileRecording(
+    takenAtMs: number,
+    deliveredAtMs: number,
+  ): boolean {
+    const { lastStop, resumedAtMs } = this;
+    const tappedAtMs = lastStop?.atMs ?? resumedAtMs;
+    if (
+      tappedAtMs === null ||
+      deliveredAtMs < tappedAtMs ||
+      this.filter.hasClockFault
+    )
+      return !lastStop;
     if (lastStop)
       return (
-        timestampMs >= (lastResume?.atMs ?? this.startedAtMs) &&
-        timestampMs <= lastStop.atMs
+        takenAtMs >= (resumedAtMs ?? this.startedAtMs) &&
+        takenAtMs <= tappedAtMs
       );
-    if (!lastResume || timestampMs >= lastResume.atMs) return true;
-    // Old timestamps that keep arriving are a clock fault, which the filter handles.
-    return timeline.timeOffsetMs - lastResume.timeOffsetMs > LATE_DELIVERY_MS;
+    // Old timestamps that keep arriving after Resume are a clock fault, which the filter handles.
+    return (
+      takenAtMs >= tappedAtMs || deliveredAtMs - tappedAtMs > LATE_DELIVERY_MS
+    );
   }
 
   private addFix(fix: RecordedFix): RiderMotion[] | null {
@@ -128,10 +138,10 @@ export class Recording {
   }
 
   private extendTrack(fix: RecordedFix): RiderMotion {
-    this.lastMotion = this.track.addFix({
-      ...fix,
-      ...this.timeline.convertFixTime(fix.timestampMs),
-    });
+    this.lastMotion = this.track.addFix(
+      fix,
+      this.timeline.convertFixTime(fix.timestampMs),
+    );
     return this.lastMotion;
   }
 }

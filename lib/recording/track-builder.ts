@@ -25,9 +25,7 @@ export interface RiderMotion extends LatLon, Pick<RideTime, "timeOffsetMs"> {
   headingDegrees: number | null;
 }
 
-type TimedFix = RecordedFix & RideTime;
-
-interface WindowFix extends TimedFix {
+interface WindowFix extends RecordedFix, RideTime {
   /** The length of the track up to and including this fix. */
   pointCount: number;
 }
@@ -58,13 +56,15 @@ export class TrackBuilder {
     return this.points.at(-1) ?? { distanceMeters: 0, movingMs: 0 };
   }
 
-  addFix(fix: TimedFix): RiderMotion {
+  addFix(recordedFix: RecordedFix, time: RideTime): RiderMotion {
+    const fix = this.createWindowFix(recordedFix, time);
     const previous = this.recentFixes.at(-1);
     const isAfterGap =
       previous !== undefined && spansMotionWindow(previous, fix);
 
     this.lastStepStartCount = this.points.length;
     if (previous) this.addStep(previous, fix);
+    fix.pointCount = this.points.length;
     this.slideWindow(fix);
     this.updateAutoPause();
 
@@ -98,6 +98,22 @@ export class TrackBuilder {
     this.headingDegrees = null;
   }
 
+  private createWindowFix(fix: RecordedFix, time: RideTime): WindowFix {
+    // Android reports an unknown speed as 0, so 0 counts only from a receiver that has reported more.
+    this.hasReportedSpeed ||= Boolean(fix.speedMetersPerSecond);
+    return {
+      lat: fix.lat,
+      lon: fix.lon,
+      timestampMs: fix.timestampMs,
+      speedMetersPerSecond: this.hasReportedSpeed
+        ? fix.speedMetersPerSecond
+        : null,
+      timeOffsetMs: time.timeOffsetMs,
+      elapsedMs: time.elapsedMs,
+      pointCount: this.points.length,
+    };
+  }
+
   private getMetersSince(pointCount: number): number {
     return (
       this.getTotals().distanceMeters -
@@ -105,7 +121,7 @@ export class TrackBuilder {
     );
   }
 
-  private addStep(from: TimedFix, to: TimedFix): void {
+  private addStep(from: WindowFix, to: WindowFix): void {
     const totals = this.getTotals();
     const lastPoint =
       this.points.length > this.segmentStartCount
@@ -123,18 +139,9 @@ export class TrackBuilder {
     this.points.push(createPoint(to, { distanceMeters, movingMs }, false));
   }
 
-  private slideWindow(fix: TimedFix): void {
+  private slideWindow(fix: WindowFix): void {
     const { recentFixes } = this;
-    // Android reports an unknown speed as 0, so 0 counts only from a receiver that has reported more.
-    this.hasReportedSpeed ||= Boolean(fix.speedMetersPerSecond);
-    const speedMetersPerSecond = this.hasReportedSpeed
-      ? fix.speedMetersPerSecond
-      : null;
-    recentFixes.push({
-      ...fix,
-      speedMetersPerSecond,
-      pointCount: this.points.length,
-    });
+    recentFixes.push(fix);
     while (recentFixes[1] && spansMotionWindow(recentFixes[1], fix))
       recentFixes.shift();
   }
@@ -160,7 +167,7 @@ export class TrackBuilder {
 }
 
 function createPoint(
-  { lat, lon, timeOffsetMs, elapsedMs }: TimedFix,
+  { lat, lon, timeOffsetMs, elapsedMs }: WindowFix,
   { distanceMeters, movingMs }: TrackTotals,
   isSegmentStart: boolean,
 ): TrackPoint {

@@ -1,7 +1,6 @@
 import type { LocationPermission } from "@/lib/location/location-service";
 import type { ReactNode } from "react";
 
-
 import { POSITION_PRESETS, useGpsState } from "./gps-state";
 import { jumpToPosition } from "./playback";
 import { previewLocation } from "./preview-location-service";

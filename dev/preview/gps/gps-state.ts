@@ -3,7 +3,6 @@ import type { Clock } from "@/lib/services";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-
 import { createRiderAt, type SimulatedRider } from "./simulated-rider";
 
 export const POSITION_PRESETS = {

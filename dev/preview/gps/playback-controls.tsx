@@ -1,24 +1,26 @@
-import type { RouteAttachment } from "@/lib/guidance/route-attachment";
+import type { AppCore } from "@/lib/app-core";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-
 import { leaveRoute, rideDistance, rideSeconds, standStill } from "./playback";
+import { previewLocation } from "./preview-location-service";
 import { useSpokenText } from "./preview-speech";
 import { STEP_METERS } from "./simulated-rider";
 import { ChoiceControl } from "../choice-control";
 
 interface PlaybackControlsProps {
-  routeAttachment: RouteAttachment;
+  core: AppCore;
 }
 
-export function PlaybackControls({
-  routeAttachment,
-}: PlaybackControlsProps): ReactNode {
-  const { route } = useStore(routeAttachment.store);
+export function PlaybackControls({ core }: PlaybackControlsProps): ReactNode {
+  const { route } = useStore(core.routeAttachment.store);
+  const status = useStore(core.recorder.store, (state) => state.status);
   const spokenText = useSpokenText();
   const [rate, setRate] = useState(0);
   const [distanceText, setDistanceText] = useState("1000");
+
+  // No fix may be back-dated to before a tap on Start, Pause or Resume.
+  useEffect(() => previewLocation.resetBatchTime(), [status]);
 
   useEffect(() => {
     if (rate === 0) return;

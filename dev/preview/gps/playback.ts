@@ -44,6 +44,7 @@ function joinRoute({ option }: AttachedRoute): MeasuredLine {
   if (rider.routeId !== option.id) {
     const isNearby =
       calculateDistanceMeters(rider.position, line[0]!) <= MAX_APPROACH_METERS;
+    if (!isNearby) previewLocation.resetBatchTime();
     useGpsState.setState({
       rider: {
         ...createRiderAt(isNearby ? rider.position : line[0]!),
@@ -96,5 +97,6 @@ export function standStill(seconds: number): Promise<void> {
 
 export function jumpToPosition(position: LatLon): Promise<void> {
   useGpsState.setState({ rider: createRiderAt(position) });
+  previewLocation.resetBatchTime();
   return previewLocation.reportStandstill();
 }

@@ -60,9 +60,9 @@ class PreviewLocationService extends FakeLocationService {
     return super.watchPosition(listener);
   }
 
-  override startTracking(): Promise<void> {
+  /** Makes the next batch start now. Otherwise it is back-dated to the end of the last one. */
+  resetBatchTime(): void {
     this.lastTrackedAtMs = null;
-    return super.startTracking();
   }
 
   async reportStandstill(): Promise<void> {

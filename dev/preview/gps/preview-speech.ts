@@ -1,7 +1,6 @@
 import type { SpeechService } from "@/lib/services";
 import { create } from "zustand";
 
-
 export const useSpokenText = create<string | null>(() => null);
 
 /** Shows each spoken prompt beside the phone. */

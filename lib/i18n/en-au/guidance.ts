@@ -38,7 +38,7 @@ export const guidance = {
     sequence: "{{first}}, then {{second}}",
     offRoute: "You’re off the route.",
     backOnRoute: "You’re back on the route.",
-    rerouted: "Here’s a new route.",
+    rerouted: "New route.",
     arrived:
       "You’ve arrived at {{destination}}. Finish your ride when you’ve stopped.",
     metres: "{{count}} metres",
