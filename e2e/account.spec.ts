@@ -1,4 +1,3 @@
-import { createRideFixture } from "../tests/support/ride-fixtures";
 import {
   callApi,
   createRider,
@@ -9,7 +8,9 @@ import {
 } from "./support/account";
 import { runSql } from "./support/database";
 import { pressButton } from "./support/preview";
+import { findRoutes } from "./support/routes";
 import { expect, test } from "./support/test";
+import { createRideFixture } from "../tests/support/ride-fixtures";
 
 /** Returns the name and content of every stored value and file. */
 function readLocalData(page) {
@@ -56,6 +57,37 @@ test("an e-mail code starts a session that survives a relaunch", async ({
 
   await expect(page.getByText(email, { exact: true })).toBeVisible();
   await expect(page.getByText("All rides backed up")).toBeVisible();
+});
+
+test("a guest's route is still attached after sign-in and the first-ride questions", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await findRoutes(page, "Parramatta");
+  await pressButton(page, "Ride this route");
+
+  await signInWithEmailCode(page);
+  await pressButton(page, "Let’s ride");
+
+  await expect(
+    page.getByRole("tab", { name: "Record", selected: true }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "Remove route" }),
+  ).toBeVisible();
+});
+
+test("a guest who opens a link to Record reaches it after sign-in", async ({
+  page,
+}) => {
+  const rider = await createRider(page);
+  await page.goto("/record");
+
+  await signInWithEmailCode(page, rider.email);
+
+  await expect(
+    page.getByRole("tab", { name: "Record", selected: true }),
+  ).toBeVisible();
 });
 
 test("the correct code is refused after five wrong ones", async ({ page }) => {

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Switch, View } from "react-native";
-import { useStore } from "zustand";
 
 import { FailureNotice } from "@/components/account/failure-notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useAppCore } from "@/hooks/use-app-core";
 import { useUnits } from "@/hooks/use-profile";
 import { useProfileEditor } from "@/hooks/use-profile-editor";
 import { useRider } from "@/hooks/use-rider";
+import { useSetting } from "@/hooks/use-setting";
 import { useTheme } from "@/hooks/use-theme";
 import type { Units } from "@/lib/format/measurements";
 import type { Appearance } from "@/lib/settings/settings-store";
@@ -32,14 +31,14 @@ export function PreferenceSettings(): ReactNode {
 
 function UnitsRow(): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useAppCore();
+  const [, setGuestUnits] = useSetting("guestUnits");
   const isGuest = useRider() === null;
   const selectedUnits = useUnits();
   const { failure, saveFields } = useProfileEditor();
   const label = t("account.profile.units.label");
 
   function selectUnits(units: Units): void {
-    if (isGuest) settings.setState({ guestUnits: units });
+    if (isGuest) setGuestUnits(units);
     else void saveFields({ units });
   }
 
@@ -61,8 +60,7 @@ function UnitsRow(): ReactNode {
 
 function AppearanceRow(): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useAppCore();
-  const selectedAppearance = useStore(settings, (state) => state.appearance);
+  const [appearance, setAppearance] = useSetting("appearance");
   const label = t("account.profile.appearance.label");
 
   return (
@@ -73,8 +71,8 @@ function AppearanceRow(): ReactNode {
           value,
           label: t(`account.profile.appearance.${value}`),
         }))}
-        selectedValue={selectedAppearance}
-        onSelect={(appearance) => settings.setState({ appearance })}
+        selectedValue={appearance}
+        onSelect={setAppearance}
       />
     </SettingsRow>
   );
@@ -84,8 +82,7 @@ function AppearanceRow(): ReactNode {
 function VoiceRow(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { settings } = useAppCore();
-  const isEnabled = useStore(settings, (state) => state.isVoiceEnabled);
+  const [isEnabled, setIsEnabled] = useSetting("isVoiceEnabled");
 
   return (
     <SettingsRow
@@ -94,7 +91,7 @@ function VoiceRow(): ReactNode {
       icon={isEnabled ? "volume-high" : "volume-off"}
       label={t("account.profile.voice.label")}
       hint={t("account.profile.voice.hint")}
-      onPress={() => settings.setState({ isVoiceEnabled: !isEnabled })}
+      onPress={() => setIsEnabled(!isEnabled)}
       accessory={
         <View aria-hidden style={styles.indicator}>
           <Switch

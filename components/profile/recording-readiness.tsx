@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -11,6 +11,7 @@ import { useLocationPermission } from "@/hooks/use-location";
 import { useServices } from "@/hooks/use-services";
 import type { LocationPermission } from "@/lib/location/location-service";
 
+import { BackgroundPermissionSheet } from "./background-permission-sheet";
 import { SettingsGroup } from "./settings-group";
 import { SettingsRow } from "./settings-row";
 
@@ -28,7 +29,6 @@ export function RecordingReadiness(): ReactNode {
   const { t } = useTranslation();
   const { openBatterySettings } = useServices().systemSettings;
   const permission = useLocationPermission();
-  const permissionAction = usePermissionAction(permission);
   const tone = PERMISSION_TONES[permission];
 
   return (
@@ -45,7 +45,9 @@ export function RecordingReadiness(): ReactNode {
           />
         }
       >
-        {permissionAction && <RowButton {...permissionAction} />}
+        {permission !== "always" && (
+          <PermissionButton permission={permission} />
+        )}
       </SettingsRow>
       {openBatterySettings && (
         <SettingsRow
@@ -63,30 +65,42 @@ export function RecordingReadiness(): ReactNode {
   );
 }
 
-function usePermissionAction(
-  permission: LocationPermission,
-): ButtonProps | null {
+function PermissionButton({
+  permission,
+}: {
+  permission: LocationPermission;
+}): ReactNode {
   const { t } = useTranslation();
   const { location } = useAppCore();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   switch (permission) {
-    case "always":
-      return null;
     case "not-asked":
-      return {
-        label: t("account.readiness.location.allow"),
-        onPress: () => void location.requestPermission(),
-      };
+      return (
+        <RowButton
+          label={t("account.readiness.location.allow")}
+          onPress={() => void location.requestPermission()}
+        />
+      );
     case "while-using":
-      return {
-        label: t("account.readiness.location.allowAlways"),
-        onPress: () => void location.requestBackgroundPermission(),
-      };
+      return (
+        <>
+          <RowButton
+            label={t("account.readiness.location.allowAlways")}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          {isSheetOpen && (
+            <BackgroundPermissionSheet onClose={() => setIsSheetOpen(false)} />
+          )}
+        </>
+      );
     default:
-      return {
-        label: t("common.openSettings"),
-        onPress: () => void location.openSettings(),
-      };
+      return (
+        <RowButton
+          label={t("common.openSettings")}
+          onPress={() => void location.openSettings()}
+        />
+      );
   }
 }
 

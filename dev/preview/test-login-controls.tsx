@@ -7,6 +7,7 @@ import { ChoiceControl } from "./choice-control";
 const EMAILS_BY_LABEL = {
   "Rider 1": "rider1@example.com",
   "Rider 2": "rider2@example.com",
+  "Sample rider": "sample@example.com",
 };
 
 export const previewPlatformSignIn = new FakePlatformSignIn(

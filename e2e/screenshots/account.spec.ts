@@ -3,24 +3,17 @@ import {
   launchSignedIn,
   requestEmailCode,
 } from "../support/account";
+import { dismissCelebration } from "../support/awards";
 import { runSql } from "../support/database";
 import { setLocationPermission } from "../support/gps";
 import {
   captureScreen,
+  captureWithKeyboard,
   pressButton,
   setPreviewControl,
 } from "../support/preview";
+import { recordRide, saveRide } from "../support/record";
 import { expect, test } from "../support/test";
-
-/** Shrinks the app as a phone's keyboard would. */
-async function captureWithKeyboard(page, name) {
-  const style = await page.addStyleTag({
-    content: "#root { height: 56% !important }",
-  });
-  await page.waitForTimeout(500);
-  await captureScreen(page, name);
-  await style.evaluate((element) => element.remove());
-}
 
 async function scrollToHeading(page, name) {
   await page
@@ -118,4 +111,17 @@ test("guest profile, privacy and credits", async ({ page }) => {
   await pressButton(page, "Back");
   await pressButton(page, "Data credits");
   await captureScreen(page, "account-credits");
+});
+
+test("sign-out with an unsent ride", async ({ page }) => {
+  await launchSignedIn(page);
+  await recordRide(page, 1000);
+  await setPreviewControl(page, "Network", "Offline");
+  await saveRide(page);
+  await dismissCelebration(page);
+  await pressButton(page, "Profile");
+  await captureScreen(page, "account-profile-unsent-ride");
+
+  await pressButton(page, "Sign out");
+  await captureScreen(page, "account-sign-out-unsent-ride");
 });

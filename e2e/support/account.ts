@@ -23,7 +23,7 @@ export async function callApi(page, rider, request, data = undefined) {
   return response.status() === 204 ? null : response.json();
 }
 
-async function requestTokens(page, email) {
+export async function requestTokens(page, email) {
   const response = await page.request.post(`${API_URL}/auth/platform`, {
     data: { provider: "google", id_token: `dev:${email}` },
     failOnStatusCode: true,

@@ -149,7 +149,7 @@ export const account = {
       },
       "while-using": {
         state: "While using",
-        hint: "Recording may stop in the background. With “Always”, Wattleway collects your location during a ride even when the app is closed or not in use.",
+        hint: "Recording may stop in the background.",
       },
       always: {
         state: "Always",

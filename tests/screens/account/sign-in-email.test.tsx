@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from "@jest/globals";
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import {
   advanceTime,
@@ -203,5 +203,37 @@ describe("resending", () => {
     expect(
       screen.getByRole("button", { name: "Send a new code" }),
     ).toBeEnabled();
+  });
+});
+
+describe("the keyboard", () => {
+  function resizeScrollView(height) {
+    fireEvent(screen.getByLabelText("E-mail address"), "layout", {
+      nativeEvent: { layout: { height } },
+    });
+  }
+
+  async function openWithFullHeight() {
+    await openSignIn();
+    resizeScrollView(800);
+  }
+
+  it("replaces the footer without remounting the field", async () => {
+    await openWithFullHeight();
+    const input = screen.getByLabelText("E-mail address");
+
+    resizeScrollView(400);
+
+    expect(screen.queryByText("Continue as guest")).toBeNull();
+    expect(input).toBeOnTheScreen();
+  });
+
+  it("restores the footer when it closes", async () => {
+    await openWithFullHeight();
+    resizeScrollView(400);
+
+    resizeScrollView(800);
+
+    expect(screen.getByText("Continue as guest")).toBeVisible();
   });
 });
