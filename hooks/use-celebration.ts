@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 
 import type { Badge } from "@/lib/api/types";
 
+import { useAnnouncement } from "./use-announcement";
 import { useAppCore } from "./use-app-core";
 import { useRecorder } from "./use-recorder";
 import { useServices } from "./use-services";
@@ -32,7 +32,7 @@ export function useCanCelebrate(): boolean {
   return isForeground && isRecorderIdle && !isDeferred;
 }
 
-/** Plays the haptic and tells screen readers, once for each set of `badges`. */
+/** Plays the haptic on mounting, and has a screen reader name `badges`. */
 export function useAnnounceBadges(badges: readonly Badge[]): void {
   const { t } = useTranslation();
   const { haptics } = useServices();
@@ -41,8 +41,6 @@ export function useAnnounceBadges(badges: readonly Badge[]): void {
     names: badges.map(({ name }) => name).join(", "),
   });
 
-  useEffect(() => {
-    haptics.playFeedback("success");
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement, haptics]);
+  useAnnouncement(announcement);
+  useEffect(() => haptics.playFeedback("success"), [haptics]);
 }

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { OverlayTheme } from "@/components/ui/app-theme";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { SPACING } from "@/constants/theme";
+import { SIZE, SPACING } from "@/constants/theme";
 import { useBadgeDefinitions } from "@/hooks/use-badges";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useRider } from "@/hooks/use-rider";
@@ -108,21 +109,19 @@ function GuestInvitation({ badge }: { badge: Badge }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <>
-      <FeatureCard
-        badge={badge}
-        overline={t("awards.guest.overline")}
-        title={t("awards.guest.title")}
-      >
-        <AppText variant="secondary" color="onFeatureMuted">
-          {t("awards.guest.message")}
-        </AppText>
-      </FeatureCard>
-      <Button
-        label={t("common.signIn")}
-        onPress={() => router.navigate("/sign-in")}
-      />
-    </>
+    <FeatureCard
+      badge={badge}
+      overline={t("awards.guest.overline")}
+      title={t("awards.guest.title")}
+    >
+      <OverlayTheme>
+        <Button
+          label={t("common.signIn")}
+          onPress={() => router.navigate("/sign-in")}
+          style={styles.signInButton}
+        />
+      </OverlayTheme>
+    </FeatureCard>
   );
 }
 
@@ -143,6 +142,7 @@ function AllEarnedCard({ badge }: { badge: Badge }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.cardGap, paddingBottom: SPACING.sm },
+  signInButton: { minHeight: SIZE.touchTarget, marginTop: SPACING.xs },
   figures: {
     flexDirection: "row",
     flexWrap: "wrap",

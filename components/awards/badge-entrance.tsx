@@ -1,7 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withSpring,
@@ -17,12 +16,12 @@ interface BadgeEntranceProps extends PropsWithChildren {
   index: number;
 }
 
-/** Scales and rotates a badge into view. With reduced motion, it is at rest from the first frame. */
+/** Scales and rotates a badge into view. Reanimated skips the animation if the system reduces motion. */
 export function BadgeEntrance({
   index,
   children,
 }: BadgeEntranceProps): ReactNode {
-  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
+  const progress = useSharedValue(0);
   const style = useAnimatedStyle(() => ({
     transform: [
       { scale: progress.get() },

@@ -49,7 +49,7 @@ export function BadgeLadder({
               isLocked={status !== "earned"}
             />
             <AppText
-              variant="label"
+              variant="unit"
               weight={isSelected ? "extrabold" : "semibold"}
               color={isSelected ? "text" : "muted"}
             >
@@ -75,6 +75,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     gap: SPACING.xxs,
     minWidth: "24%",
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.card,

@@ -82,7 +82,7 @@ export function BadgeSheet({
       {steps.length > 1 && (
         <BadgeLadder steps={steps} selectedId={badge.id} onSelect={onSelect} />
       )}
-      {isLocked && <NextStepButton badge={badge} onLeave={onClose} />}
+      <NextStepButton badge={badge} onLeave={onClose} />
     </Sheet>
   );
 }
@@ -129,32 +129,23 @@ function NextStepButton({
   const router = useRouter();
   const openRecord = useOpenRecord();
   const lesson = findLessonForBadge(badge, useBadgeInputs());
+  const isLearning = isLearningBadge(badge);
 
-  if (!isLearningBadge(badge)) {
-    return (
-      <Button
-        icon="radiobox-marked"
-        label={t("awards.sheet.recordRide")}
-        onPress={() => {
-          onLeave();
-          openRecord();
-        }}
-      />
-    );
+  function openNextStep(): void {
+    onLeave();
+    if (!isLearning) openRecord();
+    else if (!lesson) router.navigate("/learn");
+    else
+      router.navigate({ pathname: "/lessons/[id]", params: { id: lesson.id } });
   }
 
-  if (!lesson) return null;
   return (
     <Button
-      icon="school"
-      label={t("awards.sheet.openLesson")}
-      onPress={() => {
-        onLeave();
-        router.navigate({
-          pathname: "/lessons/[id]",
-          params: { id: lesson.id },
-        });
-      }}
+      icon={isLearning ? "school" : "radiobox-marked"}
+      label={t(
+        isLearning ? "awards.sheet.openLesson" : "awards.sheet.recordRide",
+      )}
+      onPress={openNextStep}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
@@ -55,18 +54,20 @@ export function BadgeTile({
       >
         {name}
       </AppText>
-      <View style={styles.captionRow}>
-        {isLocked && <Icon name="lock" size={12} color="muted" />}
-        <AppText
-          variant="label"
-          weight="medium"
-          color="muted"
-          align="center"
-          style={styles.caption}
-        >
-          {caption}
-        </AppText>
-      </View>
+      <AppText
+        variant="label"
+        weight="medium"
+        color="muted"
+        align="center"
+        style={styles.caption}
+      >
+        {isLocked && (
+          <>
+            <Icon name="lock" size={12} color="muted" />{" "}
+          </>
+        )}
+        {caption}
+      </AppText>
     </Card>
   );
 }
@@ -79,11 +80,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   lockedTile: { backgroundColor: colors.page },
   name: { alignSelf: "stretch", marginTop: SPACING.xs },
-  captionRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xxs,
-    maxWidth: "100%",
-  },
-  caption: { flexShrink: 1 },
+  caption: { alignSelf: "stretch" },
 }));

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
@@ -19,7 +18,7 @@ const SPRIG_ANGLES = [0, 40, 80, 120, 160, 200, 240, 280, 320];
 /** A ring of wattle sprigs that expands from behind a badge. It fills its parent, which must be square. */
 export function WattleBurst(): ReactNode {
   const { colors } = useTheme();
-  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
+  const progress = useSharedValue(0);
   const style = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [

@@ -62,6 +62,7 @@ test("a rider's badges", async ({ page }) => {
   await callApi(page, rider, "PUT /user-badges", earnedBadges);
   await launchSignedIn(page, { rider, url: "/awards" });
   await expectEarnedBadge(page, "First ride");
+  await page.waitForLoadState("networkidle");
   await captureScreen(page, "awards-grid");
   await captureSheet(page, "Lorikeet, locked", "awards-sheet-locked");
   await captureSheet(page, "Off to Parra, earned", "awards-sheet-earned");

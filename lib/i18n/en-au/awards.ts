@@ -57,7 +57,6 @@ export const awards = {
   guest: {
     overline: "Start your collection",
     title: "Earn badges as you ride and learn",
-    message: "Sign in, and your first is just one ride away.",
   },
   loading: "Loading badges",
   offline:
