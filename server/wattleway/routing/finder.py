@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from itertools import product
 from queue import Empty, LifoQueue
 
 import numpy as np
@@ -36,10 +35,6 @@ class RouteFinder:
         components = network.edges["component"]
         if not source or not target or components[source[0].edge] != components[target[0].edge]:
             return None
-        for first, last in product(source, target):
-            if first.edge == last.edge and first.fraction <= last.fraction:
-                return create_route(network, np.array([first.edge]), source, target)
-
         graph = Graph(network.nodes, network.edges, network.edge_costs[index], profile)
         landmarks = Landmarks(network.landmark_costs[index], network.landmark_units[index])
         with self._acquire_workspace(penalized_routes) as workspace:

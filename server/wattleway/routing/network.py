@@ -15,7 +15,7 @@ from numpy.typing import NDArray
 
 from wattleway.routing.arrays import BoolArray, IndexArray, RecordArray, enumerate_ranges
 
-FORMAT_VERSION = 2
+FORMAT_VERSION = 3
 
 # OpenStreetMap's own precision, so that a coordinate identifies a node.
 COORDINATE_UNITS_PER_DEGREE = 10_000_000
@@ -61,8 +61,8 @@ NODE_DTYPE = np.dtype(
         ("busy_arm_count", "i1"),
         ("has_signals", "?"),
         ("has_zebra_crossing", "?"),
-        # 1 for a two-way busy road; 0 where there is none, or signals control it.
-        ("crossing_difficulty", "f4"),
+        # Of crossing the busy road here. 0 where there is none, or signals control it.
+        ("crossing_stress", "f4"),
     ],
     align=True,
 )

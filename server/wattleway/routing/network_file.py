@@ -16,7 +16,7 @@ from wattleway.routing.network import FORMAT_VERSION, RoadNetwork
 
 FILE_NAME = "network.bin"
 RECORD_ALIGNMENT_BYTES = 64
-BUILD_HINT = "build it with `npm run map:build -- EXTRACT`"
+BUILD_HINT = "build it with `npm run map:build` or, in production, `python -m wattleway.map_build`"
 
 
 class RoadNetworkError(Exception):

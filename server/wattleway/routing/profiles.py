@@ -2,9 +2,6 @@
 
 from typing import NamedTuple
 
-# The stress of crossing, or turning right across, a two-way busy road with nothing to stop traffic.
-CROSSING_STRESS = 1400.0
-
 
 class CostProfile(NamedTuple):
     # The position of the profile's costs in the road network's arrays.

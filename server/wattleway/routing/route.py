@@ -16,7 +16,6 @@ from wattleway.routing.network import (
     RoadNetwork,
     list_vertices,
 )
-from wattleway.routing.profiles import CROSSING_STRESS
 from wattleway.routing.schemas import RoadType
 from wattleway.routing.search import (
     CROSSING_CONFLICT,
@@ -79,8 +78,8 @@ class Route:
     @property
     def stress(self) -> float:
         edge_stress = self.edges["stress"] * self.edge_lengths_m / self.edges["length_m"]
-        crossings = self.traffic_conflicts * self.junctions["crossing_difficulty"]
-        return float(edge_stress.sum() + CROSSING_STRESS * crossings.sum())
+        crossing_stress = self.traffic_conflicts * self.junctions["crossing_stress"]
+        return float(edge_stress.sum() + crossing_stress.sum())
 
     def get_road_type(self, edge_position: int) -> RoadType:
         return RoadType[RoadClass(self.edges["road_class"][edge_position]).name]

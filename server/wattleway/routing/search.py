@@ -4,7 +4,7 @@ A search labels edges, not nodes, so that a turn can have a cost or be forbidden
 cost from the route's start to the edge's start, or from there to the target.
 
 numba's cache does not notice a change in another file, so functions that call each other stay in
-this module.
+this module, and cost parameters arrive as arguments.
 """
 
 from heapq import heappop, heappush
@@ -16,7 +16,7 @@ from numpy.typing import NDArray
 from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, RecordArray
 from wattleway.routing.compilation import compile_function, compile_inline
 from wattleway.routing.network import LANDMARK_COUNT, EdgeFlag, RoadClass
-from wattleway.routing.profiles import CROSSING_STRESS, CostProfile
+from wattleway.routing.profiles import CostProfile
 
 NO_EDGE = -1
 FORWARD, BACKWARD = 0, 1
@@ -24,6 +24,7 @@ EDGE_BITS = 32
 EDGE_MASK = (1 << EDGE_BITS) - 1
 # Stays in each queue, and stops a search that has no edge left.
 SENTINEL_ENTRY = 1 << 61
+MAX_PATH_COST = 1e8
 
 MAX_STRAIGHT_DEGREES = 25
 MIN_FULL_TURN_DEGREES = 60
@@ -106,9 +107,9 @@ def get_turn_cost(
     cost = profile.turn_cost * (min(max(sharpness, 0.0), 1.0) + (angle >= MIN_SHARP_TURN_DEGREES))
     if node["has_signals"]:
         cost += profile.signal_cost
-    if node["crossing_difficulty"] > 0:
+    if node["crossing_stress"] > 0:
         conflict = _get_traffic_conflict(incoming, node, outgoing)
-        cost += profile.traffic_weight * CROSSING_STRESS * node["crossing_difficulty"] * conflict
+        cost += profile.traffic_weight * node["crossing_stress"] * conflict
     return cost
 
 
@@ -117,7 +118,7 @@ def list_traffic_conflicts(path_edges: RecordArray, junctions: RecordArray) -> F
     """Return the conflict with uncontrolled busy traffic at each junction of a path."""
     conflicts = np.zeros(len(junctions))
     for index, node in enumerate(junctions):
-        if node["crossing_difficulty"] > 0:
+        if node["crossing_stress"] > 0:
             conflicts[index] = _get_traffic_conflict(path_edges[index], node, path_edges[index + 1])
     return conflicts
 
@@ -185,6 +186,17 @@ def _create_queue(
 
 
 @compile_function
+def _find_path_within_edge(graph: Graph, workspace: Workspace, ends: Endpoints) -> Turn:
+    """Return the path with no turn, if the target is ahead of the start on one edge."""
+    for start in ends[FORWARD]:
+        for target in ends[BACKWARD]:
+            if start.edge == target.edge and start.fraction <= target.fraction:
+                edge_cost = _get_edge_cost(graph, workspace, start.edge)
+                return Turn(start.edge, NO_EDGE, (target.fraction - start.fraction) * edge_cost)
+    return Turn(NO_EDGE, NO_EDGE, MAX_PATH_COST)
+
+
+@compile_function
 def _trace_parents(workspace: Workspace, edge: int, side: int) -> list[int]:
     path = []
     while edge != NO_EDGE:
@@ -203,7 +215,7 @@ def find_cheapest_path(
     backward_queue = _create_queue(graph, landmarks, workspace, ends, BACKWARD)
     labelled_edges = [position.edge for position in ends[FORWARD] + ends[BACKWARD]]
     # The turn where the two sides meet, with the cost of the whole path.
-    best = Turn(NO_EDGE, NO_EDGE, float(SENTINEL_ENTRY >> EDGE_BITS) / 2)
+    best = _find_path_within_edge(graph, workspace, ends)
     # Landmark costs and queue keys are rounded.
     tolerance = landmarks.units.max() + 2
 

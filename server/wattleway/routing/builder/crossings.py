@@ -13,6 +13,8 @@ SIGNAL_RADIUS_M = 28.0
 ZEBRA_RADIUS_M = 8.0
 # Traffic gives way at a zebra crossing only to a rider who dismounts.
 ZEBRA_FACTOR = 0.6
+# Of crossing, or turning right across, a two-way busy road with nothing to stop its traffic.
+CROSSING_STRESS = 1250.0
 HEAVY_TRAFFIC_FACTOR = 1.6
 # A divided road is crossed at two nodes, with a refuge between them.
 ONEWAY_FACTOR = 0.6
@@ -30,20 +32,18 @@ def rate_crossings(topology: Topology, tagged_nodes: TaggedNodes) -> None:
     has_track = edges["road_class"] == RoadClass.CYCLEWAY
     is_busy_arm = (is_busy | is_reverse_busy) & ~has_track & ~has_track[edges["reverse_edge"]]
     arms = edges[is_busy_arm]
-    difficulties = np.where(has_flag(arms, EdgeFlag.HEAVY_TRAFFIC), HEAVY_TRAFFIC_FACTOR, 1.0)
-    difficulties[is_oneway[is_busy_arm]] *= ONEWAY_FACTOR
+    factors = np.where(has_flag(arms, EdgeFlag.HEAVY_TRAFFIC), HEAVY_TRAFFIC_FACTOR, 1.0)
+    factors[is_oneway[is_busy_arm]] *= ONEWAY_FACTOR
     nodes["busy_arm_count"] = np.bincount(arms["end_node"], minlength=len(nodes))
-    np.maximum.at(nodes["crossing_difficulty"], arms["end_node"], difficulties)
+    np.maximum.at(nodes["crossing_stress"], arms["end_node"], CROSSING_STRESS * factors)
 
     # A zebra crossing on a side street does not stop the traffic on the busy road.
     is_zebra = topology.create_node_mask(tagged_nodes.zebra_crossings) & (
         nodes["busy_arm_count"] > 0
     )
     nodes["has_zebra_crossing"] = _find_nodes_near(topology, is_zebra, ZEBRA_RADIUS_M)
-    nodes["crossing_difficulty"][nodes["has_zebra_crossing"]] *= ZEBRA_FACTOR
-    nodes["crossing_difficulty"][
-        _find_nodes_near(topology, nodes["has_signals"], SIGNAL_RADIUS_M)
-    ] = 0
+    nodes["crossing_stress"][nodes["has_zebra_crossing"]] *= ZEBRA_FACTOR
+    nodes["crossing_stress"][_find_nodes_near(topology, nodes["has_signals"], SIGNAL_RADIUS_M)] = 0
 
 
 def _find_nodes_near(topology: Topology, node_mask: BoolArray, radius_m: float) -> BoolArray:

@@ -11,6 +11,7 @@ from wattleway.osm.reader import read_layer
 from wattleway.routing.arrays import FloatArray
 from wattleway.routing.builder.topology import NO_NODE, Topology
 from wattleway.routing.geometry import subtract_bearings
+from wattleway.routing.network import RoadClass
 
 ALL_TURNS = -1
 # Most specific first. A restriction that applies at some hours is treated as permanent.
@@ -50,7 +51,7 @@ def forbid_turns(
 ) -> None:
     """Forbid turns onto prohibited edges, through barriers and against restrictions.
 
-    A U-turn is allowed only where it is the only exit.
+    A U-turn is allowed at a dead end, and away from junctions on a quiet street or a path.
     """
     nodes, edges, start_nodes = topology.nodes, topology.edges, topology.start_nodes
     exit_bits = 1 << (np.arange(len(edges)) - nodes["first_edge"][start_nodes])
@@ -65,7 +66,9 @@ def forbid_turns(
             incoming, outgoing = turn
             is_mandatory = restriction.kind.startswith("only_")
             allowed_turns[incoming] &= exit_bits[outgoing] if is_mandatory else ~exit_bits[outgoing]
-    allowed_turns = np.where(allowed_turns == 0, u_turns, allowed_turns)
+    is_junction = nodes["edge_count"][edges["end_node"]] > 2
+    is_in_traffic = np.isin(edges["road_class"], (RoadClass.MODERATE, RoadClass.BUSY))
+    allowed_turns |= u_turns * ((allowed_turns == 0) | ~(is_junction | is_in_traffic))
     edges["forbidden_turns"] = np.where(topology.is_permitted, ~allowed_turns, ALL_TURNS)
 
 

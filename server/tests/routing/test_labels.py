@@ -1,0 +1,58 @@
+from tests.routing.osm_maps import Way, create_detour
+
+MAIN_ROAD = Way([(0, 0), (3000, 0)], "highway=secondary")
+
+
+def summarize_options(options):
+    return [(option.label, option.suited_to, option.distance_m) for option in options]
+
+
+def test_three_distinct_routes_are_labelled_from_least_stress_to_shortest(create_router):
+    router = create_router(
+        MAIN_ROAD,
+        create_detour(0, 3000, 3800, "highway=tertiary"),
+        create_detour(0, 3000, 5000, "highway=cycleway", side=-1),
+    )
+
+    assert summarize_options(router.find_options((0, 0), (3000, 0))) == [
+        ("easy", "beginner", 5000),
+        ("balanced", "intermediate", 3800),
+        ("direct", "confident", 3000),
+    ]
+
+
+def test_route_that_is_easiest_and_shortest_is_the_only_option(create_router):
+    router = create_router(Way(MAIN_ROAD.points, "highway=cycleway"), create_detour(0, 3000, 3200))
+
+    assert summarize_options(router.find_options((0, 0), (3000, 0))) == [("easy", "beginner", 3000)]
+
+
+def test_alternative_is_found_when_two_profiles_agree(create_router):
+    router = create_router(
+        MAIN_ROAD,
+        create_detour(0, 3000, 3800),
+        create_detour(0, 3000, 3900, "highway=cycleway", side=-1),
+    )
+
+    assert router.list_distances((0, 0), (3000, 0)) == [3900, 3800, 3000]
+
+
+def create_bypass_after_street(street_length_m):
+    """Return a street that leads to 300 m of main road, which a cycleway bypasses."""
+    return (
+        Way([(-street_length_m, 0), (0, 0)]),
+        Way([(0, 0), (300, 0)], "highway=secondary"),
+        create_detour(0, 300, 600, "highway=cycleway"),
+    )
+
+
+def test_route_that_overlaps_easy_by_just_under_90_percent_is_kept(create_router):
+    router = create_router(*create_bypass_after_street(2690))
+
+    assert router.list_distances((-2690, 0), (300, 0)) == [3290, 2990]
+
+
+def test_route_that_overlaps_easy_by_just_over_90_percent_is_dropped(create_router):
+    router = create_router(*create_bypass_after_street(2710))
+
+    assert router.list_distances((-2710, 0), (300, 0)) == [3310]
