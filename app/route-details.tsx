@@ -2,6 +2,8 @@ import { useIsFocused, useRouter } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RouteLessons } from "@/components/learn/route-lessons";
+import { GpxExportButton } from "@/components/rides/gpx-export-button";
 import { ElevationCard } from "@/components/routes/elevation-card";
 import { RoadMixCard } from "@/components/routes/road-mix-card";
 import { RouteWarnings } from "@/components/routes/route-warnings";
@@ -10,15 +12,18 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Tag } from "@/components/ui/tag";
 import { useGoBack } from "@/hooks/use-go-back";
+import { usePlanner } from "@/hooks/use-planner";
 import { useUnits } from "@/hooks/use-profile";
 import { useRideButton } from "@/hooks/use-ride-button";
 import { useRouteSelection } from "@/hooks/use-route-selection";
 import type { RouteOption } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/durations";
 import { formatDistance } from "@/lib/format/measurements";
-import { getRouteTitle, joinDetails } from "@/lib/routes/route-text";
+import { toLatLon } from "@/lib/geo/coordinates";
+import { createRouteGpx, type GpxFile } from "@/lib/gpx/gpx-file";
+import { selectDestinationName } from "@/lib/routes/planner-state";
+import { joinDetails } from "@/lib/routes/route-text";
 
 export default function RouteDetailsScreen(): ReactNode {
   const router = useRouter();
@@ -39,32 +44,43 @@ function RouteDetails({ option }: { option: RouteOption }): ReactNode {
   const units = useUnits();
   const rideButton = useRideButton(option);
   const isSuited = useRouteSelection().suitedOption === option;
+  const destination = usePlanner(selectDestinationName);
+  const title = t("routes.routeTitle", {
+    label: t(`routes.label.${option.label}`),
+  });
+
+  function createGpxFile(): GpxFile {
+    return createRouteGpx(
+      t("routes.details.gpxTitle", { title, destination }),
+      option.geometry.coordinates.map(toLatLon),
+    );
+  }
 
   return (
     <Screen>
       <ScreenHeader
-        title={getRouteTitle(option)}
+        title={title}
         subtitle={joinDetails([
           formatDuration(option.duration_s),
           formatDistance(option.distance_m, units).text,
         ])}
-        accessory={
-          isSuited && (
-            <Tag tone="solid" icon="check-bold" label={t("routes.suitsYou")} />
-          )
-        }
         onBack={goBack}
       />
       <TurnList
         maneuvers={option.maneuvers}
         header={
           <>
-            <RoadMixCard option={option} />
+            <RoadMixCard option={option} isSuited={isSuited} />
             <ElevationCard option={option} />
             <RouteWarnings warnings={option.warnings} />
           </>
         }
-        footer={null}
+        footer={
+          <>
+            <RouteLessons features={option.features} />
+            <GpxExportButton createFile={createGpxFile} />
+          </>
+        }
       />
       <ActionBar>
         <Button {...rideButton} />

@@ -92,11 +92,12 @@ export function createAppCore(services: DeviceServices): AppCore {
     session,
     usage,
   });
-  const savedPlaces = new SavedPlaces(services.keyValueStore, session);
+  const savedPlaces = new SavedPlaces(keyValueStore, session);
   const planner = new RoutePlanner({
     api,
     deviceStatus,
     location,
+    recorder,
     savedPlaces,
     session,
     usage,

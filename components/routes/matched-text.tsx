@@ -5,15 +5,16 @@ import type { TextSpan } from "@/lib/routes/text-spans";
 
 interface MatchedTextProps {
   spans: readonly TextSpan[];
+  variant: "row" | "body";
 }
 
 /** A row's title, with its matches in bold. */
-export function MatchedText({ spans }: MatchedTextProps): ReactNode {
+export function MatchedText({ spans, variant }: MatchedTextProps): ReactNode {
   return (
-    <AppText variant="row" weight="medium">
+    <AppText variant={variant} weight="medium">
       {spans.map(({ text, isMatch }, index) =>
         isMatch ? (
-          <AppText key={index} variant="row" weight="extrabold">
+          <AppText key={index} variant={variant} weight="extrabold">
             {text}
           </AppText>
         ) : (

@@ -47,7 +47,7 @@ export function PlaceRow({
       >
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
-          <MatchedText spans={markQueryMatches(title, query)} />
+          <MatchedText variant="row" spans={markQueryMatches(title, query)} />
           {subtitle !== undefined && (
             <AppText variant="secondary" color="muted">
               {subtitle}

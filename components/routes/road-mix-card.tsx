@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
+import { Tag } from "@/components/ui/tag";
 import { SPACING } from "@/constants/theme";
 import { useUnits } from "@/hooks/use-profile";
 import { useTheme } from "@/hooks/use-theme";
@@ -16,16 +17,21 @@ import { RoadBar } from "./road-bar";
 
 interface RoadMixCardProps {
   option: RouteOption;
+  isSuited: boolean;
 }
 
-export function RoadMixCard({ option }: RoadMixCardProps): ReactNode {
+export function RoadMixCard({ option, isSuited }: RoadMixCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
 
   return (
     <Card style={styles.card}>
-      <SectionHeader title={t("routes.details.roadMix")} />
+      <SectionHeader title={t("routes.details.roadMix")}>
+        {isSuited && (
+          <Tag tone="solid" icon="check-bold" label={t("routes.suitsYou")} />
+        )}
+      </SectionHeader>
       <RoadBar option={option} height={10} />
       <View style={styles.legend}>
         {calculateRoadMix(option).map(({ roadType, distanceMeters }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { useRideButton } from "@/hooks/use-ride-button";
@@ -27,6 +28,7 @@ export function RouteOptionsSheet({
   const rideButton = useRideButton(selectedOption);
   const gap = useIsCompact() ? SPACING.xs : SPACING.sm;
   const scrollRef = useRef<ScrollView>(null);
+  useAnnouncement(t("routes.found", { count: options.length }));
 
   function scrollToCard({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 interface StatusMessageProps extends PropsWithChildren {
   graphic: ReactNode;
@@ -17,8 +18,9 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps): ReactNode {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.row}>
+    <View style={styles.row}>
       <View style={styles.graphic}>{graphic}</View>
       <View style={styles.texts}>
         <AppText role="heading" variant="row" weight="bold">

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  start: { flexShrink: 3, minWidth: "20%" },
-  destination: { flexGrow: 1, flexShrink: 1 },
+  start: { flexShrink: 1 },
+  destination: { flexShrink: 0, maxWidth: "60%", marginRight: "auto" },
 });

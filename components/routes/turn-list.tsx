@@ -94,7 +94,7 @@ const TurnRow = memo(function TurnRow({
           size={32}
         />
         <View style={styles.texts}>
-          <MatchedText spans={markPhrase(sentence, name)} />
+          <MatchedText variant="body" spans={markPhrase(sentence, name)} />
           {isBusy && (
             <AppText variant="label" color="warning">
               {t("routes.roadType.busy")}
@@ -124,14 +124,13 @@ const useStyles = createStylesHook((colors) => ({
   cardTop: {
     justifyContent: "center",
     minHeight: SIZE.touchTarget,
+    paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   cardBottom: {
     height: RADIUS.card,
-    // Overlaps the last row's padding.
-    marginTop: -SPACING.cardGap,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
@@ -140,7 +139,8 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    paddingVertical: SPACING.cardGap,
+    marginTop: SPACING.cardGap,
+    paddingTop: SPACING.cardGap,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

@@ -26,8 +26,10 @@ export function selectCurrentPosition({
   signal,
 }: LocationState): LatLon | null {
   const isRecent = signal === "good" || signal === "weak";
-  const accuracyMeters = position?.accuracyMeters ?? Infinity;
-  return isRecent && accuracyMeters <= MAX_ACCURACY_METERS ? position : null;
+  const accuracyMeters = position?.accuracyMeters ?? 0;
+  const isAccurate =
+    accuracyMeters > 0 && accuracyMeters <= MAX_ACCURACY_METERS;
+  return isRecent && isAccurate ? position : null;
 }
 
 /** Resolves to the current position as soon as there is one, or to null after `POSITION_TIMEOUT_MS`. */

@@ -5,6 +5,8 @@ import type { SessionManager } from "@/lib/auth/session-manager";
 import type { DeviceStatusStore } from "@/lib/device/device-status-store";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { LocationMonitor } from "@/lib/location/location-monitor";
+import { canRecord } from "@/lib/location/location-service";
+import type { Recorder } from "@/lib/recording/recorder";
 import type { UsageCounter } from "@/lib/usage/usage-counter";
 
 import { findPermissionFailure } from "./current-position";
@@ -23,12 +25,15 @@ import {
   type Endpoint,
   type EndpointName,
   findBlankEndpoint,
+  isBlank,
+  type Trip,
 } from "./trip";
 
 interface PlannerDependencies {
   api: PublicApi;
   deviceStatus: DeviceStatusStore;
   location: LocationMonitor;
+  recorder: Recorder;
   savedPlaces: SavedPlaces;
   session: SessionManager;
   usage: UsageCounter;
@@ -41,9 +46,18 @@ export class RoutePlanner {
   private searchController: AbortController | null = null;
 
   constructor(private readonly dependencies: PlannerDependencies) {
+    const { location, recorder, session } = dependencies;
     // A guest's trip survives sign-in. A rider's trip can reveal their home, so sign-out clears it.
-    dependencies.session.subscribeToRider((rider) => {
+    session.subscribeToRider((rider) => {
       if (rider) return () => this.clearTrip();
+    });
+    recorder.store.subscribe(({ status }, previous) => {
+      if (status === "finished" && previous.status !== "finished")
+        this.clearTrip();
+    });
+    location.store.subscribe(({ permission }, previous) => {
+      if (canRecord(permission) && findPermissionFailure(previous.permission))
+        this.resumeWithLocation();
     });
   }
 
@@ -64,14 +78,8 @@ export class RoutePlanner {
   /** Fills the active endpoint, then moves to the other one if it is blank. */
   chooseEndpoint(endpoint: Endpoint): void {
     this.openForm();
-    const { trip: previousTrip, activeEndpoint } = this.store.getState();
-    const trip = { ...previousTrip, [activeEndpoint]: endpoint };
-    const blankEndpoint = findBlankEndpoint(trip);
-    this.store.setState({
-      trip,
-      activeEndpoint: blankEndpoint ?? activeEndpoint,
-      isEditing: blankEndpoint !== undefined,
-    });
+    const { trip, activeEndpoint } = this.store.getState();
+    this.setTrip({ ...trip, [activeEndpoint]: endpoint }, activeEndpoint);
   }
 
   /** Gives `place` to the shortcut editor if it is open, else to the active endpoint. */
@@ -86,13 +94,7 @@ export class RoutePlanner {
 
   swapEndpoints(): void {
     const { start, destination } = this.store.getState().trip;
-    const trip = { start: destination, destination: start };
-    const blankEndpoint = findBlankEndpoint(trip);
-    this.store.setState({
-      trip,
-      activeEndpoint: blankEndpoint ?? "destination",
-      isEditing: blankEndpoint !== undefined,
-    });
+    this.setTrip({ start: destination, destination: start }, "destination");
   }
 
   setEditing(isEditing: boolean): void {
@@ -157,6 +159,16 @@ export class RoutePlanner {
     else this.clearTrip();
   }
 
+  /** Moves the keyboard to a blank endpoint. If there is none, closes it and leaves `activeEndpoint` active. */
+  private setTrip(trip: Trip, activeEndpoint: EndpointName): void {
+    const blankEndpoint = findBlankEndpoint(trip);
+    this.store.setState({
+      trip,
+      activeEndpoint: blankEndpoint ?? activeEndpoint,
+      isEditing: blankEndpoint !== undefined,
+    });
+  }
+
   private openForm(): void {
     this.searchController?.abort();
     const { isFormOpen, trip } = this.store.getState();
@@ -172,6 +184,16 @@ export class RoutePlanner {
     return findPermissionFailure(permission)
       ? BLANK_ENDPOINT
       : CURRENT_LOCATION;
+  }
+
+  /** Continues the trip once the rider has granted location in the system settings. */
+  private resumeWithLocation(): void {
+    const { search, trip } = this.store.getState();
+    if (search?.status === "failed") {
+      void this.findRoutes();
+    } else if (isBlank(trip.start)) {
+      this.setTrip({ ...trip, start: CURRENT_LOCATION }, "destination");
+    }
   }
 
   private clearTrip(): void {

@@ -6,6 +6,7 @@ import type { LocationMonitor } from "@/lib/location/location-monitor";
 import { canRecord } from "@/lib/location/location-service";
 
 import { findPermissionFailure, waitForPosition } from "./current-position";
+import { isSuggestion } from "./place";
 import { EndpointError } from "./search-failure";
 import {
   ENDPOINT_NAMES,
@@ -68,17 +69,19 @@ async function locateEndpoint(
   return position;
 }
 
-/** Suggestions are always inside NSW, so the endpoint outside it is a pin or the current location. */
+/** The server does not say which endpoint is outside NSW, but a suggestion never is. */
 function createOutsideNswError(trip: Trip): EndpointError {
-  const pinName = ENDPOINT_NAMES.findLast(
-    (name) => getEndpointPlace(trip[name])?.kind === "pin",
+  const candidates = ENDPOINT_NAMES.filter((name) => {
+    const place = getEndpointPlace(trip[name]);
+    return !place || !isSuggestion(place);
+  });
+  const name = candidates.at(-1) ?? "destination";
+  const isRiderOutside =
+    candidates.length === 1 && trip[name].kind === "current-location";
+  return new EndpointError(
+    isRiderOutside ? "location_outside_nsw" : "outside_nsw",
+    name,
   );
-  const locationName = ENDPOINT_NAMES.find(
-    (name) => trip[name].kind === "current-location",
-  );
-  return locationName && !pinName
-    ? new EndpointError("location_outside_nsw", locationName)
-    : new EndpointError("outside_nsw", pinName ?? "destination");
 }
 
 /** Returns at least one option for a `trip` with no typed text. It can prompt for location, so call it only from a tap. */

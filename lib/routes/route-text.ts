@@ -34,12 +34,6 @@ export function describeAddress({ name, suburb }: Place): string {
   return joinDetails([name, suburb]);
 }
 
-export function getRouteTitle({ label }: RouteOption): string {
-  return i18n.t("routes.routeTitle", {
-    label: i18n.t(`routes.label.${label}`),
-  });
-}
-
 /** Returns "185 m climb", or null where the route has no elevation data. */
 export function describeClimb(
   { ascent_m }: RouteOption,

@@ -18,7 +18,7 @@ interface StoredPlaces extends Record<ShortcutName, Place | null> {
 
 export interface SavedPlacesState {
   places: StoredPlaces;
-  /** True if the last change to a shortcut is in memory only. */
+  /** True if the last change to a shortcut could not be stored. */
   hasStorageError: boolean;
 }
 
@@ -80,11 +80,15 @@ export class SavedPlaces {
   }
 
   private async loadPlaces(key: string): Promise<void> {
+    const places = await this.readPlaces(key);
+    if (key === this.key) this.store.setState({ places });
+  }
+
+  private async readPlaces(key: string): Promise<StoredPlaces> {
     const text =
       (await this.keyValueStore.getItem(key)) ??
       (await this.moveGuestPlaces(key));
-    const places = { ...NO_PLACES, ...parseStoredJson<StoredPlaces>(text) };
-    if (key === this.key) this.store.setState({ places });
+    return { ...NO_PLACES, ...parseStoredJson<StoredPlaces>(text) };
   }
 
   /** A rider with no places on this phone keeps those that they saved before signing in. */
@@ -102,10 +106,11 @@ export class SavedPlaces {
     const { key } = this;
     return this.mutex.runExclusive(async () => {
       if (key !== this.key) return;
-      const places = applyChange(this.store.getState().places);
-      this.store.setState({ places });
+      // The store is empty if the first read failed, so writing from it could erase Home and Work.
+      const places = applyChange(await this.readPlaces(key));
       await this.keyValueStore.setItem(key, JSON.stringify(places));
-      this.store.setState({ hasStorageError: false });
+      if (key === this.key)
+        this.store.setState({ places, hasStorageError: false });
     });
   }
 }

@@ -17,10 +17,6 @@ export const ENDPOINT_NAMES: readonly EndpointName[] = ["start", "destination"];
 export const BLANK_ENDPOINT: Endpoint = { kind: "text", text: "" };
 export const CURRENT_LOCATION: Endpoint = { kind: "current-location" };
 
-export function getOppositeName(name: EndpointName): EndpointName {
-  return name === "start" ? "destination" : "start";
-}
-
 export function isBlank(endpoint: Endpoint): boolean {
   return endpoint.kind === "text" && endpoint.text.trim() === "";
 }
@@ -38,11 +34,13 @@ export function findBlankEndpoint(trip: Trip): EndpointName | undefined {
   return ENDPOINT_NAMES.findLast((name) => isBlank(trip[name]));
 }
 
-/** Returns the point that places for endpoint `name` are ranked around: the opposite endpoint, else `position`. */
+/** Returns the point that places for endpoint `name` are ranked around. */
 export function selectSearchOrigin(
   trip: Trip,
   name: EndpointName,
   position: LatLon | null,
 ): LatLon | null {
-  return getEndpointPlace(trip[getOppositeName(name)]) ?? position;
+  return name === "start"
+    ? (position ?? getEndpointPlace(trip.destination))
+    : (getEndpointPlace(trip.start) ?? position);
 }

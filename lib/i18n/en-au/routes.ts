@@ -1,3 +1,5 @@
+import { common } from "./common";
+
 const NSW_ONLY = "Routes are available within New South Wales only.";
 
 export const routes = {
@@ -78,7 +80,7 @@ export const routes = {
   },
   failure: {
     offline: {
-      title: "You're offline",
+      title: common.offline,
       message: "Searching needs a connection. Reconnect, then try again.",
     },
     timeout: {
@@ -110,7 +112,10 @@ export const routes = {
       message:
         "You’re outside NSW right now. Type a place in NSW instead of your location.",
     },
-    outside_nsw: { title: NSW_ONLY, message: "Choose a place in NSW." },
+    outside_nsw: {
+      title: NSW_ONLY,
+      message: "Choose a start and destination in NSW.",
+    },
     no_place: {
       title: "No places found",
       message: "Check the spelling, or try a street, suburb or station nearby.",
@@ -124,6 +129,8 @@ export const routes = {
       message: "Try a place closer to a street or bike path.",
     },
   },
+  found_one: "1 route found",
+  found_other: "{{count}} routes found",
   label: { easy: "Easy", balanced: "Balanced", direct: "Direct" },
   routeTitle: "{{label}} route",
   suitsYou: "Suits you",
@@ -135,7 +142,7 @@ export const routes = {
     walk: "Walk",
     steps: "Steps",
   },
-  noBusyRoads: "No busy roads",
+  noBusyRoads: "No riding on busy roads",
   showDetails: "Details",
   ride: "Ride this route",
   roadType: {
@@ -151,7 +158,7 @@ export const routes = {
     steps_one: "Carry your bike on a flight of steps",
     steps_other: "Carry your bike on {{count}} flights of steps",
     walk: "Walk your bike for {{distance}}",
-    unsealed: "Unsealed surface for {{distance}}",
+    unsealed: "May be unsealed for {{distance}}",
     steep_climb: "Steep climb for {{distance}}",
     uncontrolled_crossing_one: "Cross a busy road with no lights",
     uncontrolled_crossing_other: "Cross {{count}} busy roads with no lights",
@@ -163,6 +170,6 @@ export const routes = {
     turns: "Turns",
     showAllTurns: "See all {{count}}",
     showFewerTurns: "See fewer",
-    lessons: "Know before you go",
+    gpxTitle: "{{title}} to {{destination}}",
   },
 } as const;
