@@ -11,8 +11,7 @@ import type { MapLine } from "@/lib/map/map-view-props";
 import { createRideLines } from "@/lib/map/ride-lines";
 
 import { useAttachedRoute } from "./use-attached-route";
-import { useGuidance } from "./use-guidance";
-import { useRecorder } from "./use-recorder";
+import { useLiveGuidance, useLiveRecorder } from "./use-live-ride";
 import { useTheme } from "./use-theme";
 
 const CHUNK_VERTEX_COUNT = 100;
@@ -27,7 +26,7 @@ export function useRouteLine(): MeasuredLine | null {
 
 /** The native map receives a changed line whole, so only a short tail changes with each fix. */
 function usePassedRoute(routeLine: MeasuredLine | null): LatLon[][] {
-  const progressMeters = useGuidance(
+  const progressMeters = useLiveGuidance(
     (state) => state.progress?.progressMeters ?? 0,
   );
   const edgeIndex = routeLine ? findEdgeIndex(routeLine, progressMeters) : 0;
@@ -46,7 +45,7 @@ function usePassedRoute(routeLine: MeasuredLine | null): LatLon[][] {
 
 export function useRideLines(routeLine: MeasuredLine | null): MapLine[] {
   const { colors } = useTheme();
-  const track = useRecorder((state) => state.track);
+  const track = useLiveRecorder((state) => state.track);
   const passedRoute = usePassedRoute(routeLine);
 
   return useMemo(() => {

@@ -41,7 +41,9 @@ export function BannerPanel({
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action) => (
-            <PanelButton key={action.label} {...action} />
+            <View key={action.label} style={styles.action}>
+              <PanelButton {...action} />
+            </View>
           ))}
         </View>
       )}
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: "100%" },
   tile: {
     alignItems: "center",
     justifyContent: "center",

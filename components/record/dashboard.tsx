@@ -1,33 +1,28 @@
-import type { ReactNode } from "react";
+import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { OverlayTheme } from "@/components/ui/app-theme";
-import { Divider } from "@/components/ui/divider";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/use-theme";
 
-import { LiveMetrics } from "./live-metrics";
-
-interface DashboardProps {
-  /** The row above the figures. */
-  header: ReactNode;
+interface DashboardProps extends PropsWithChildren {
   controls: ReactNode;
 }
 
-/** The dark panel below the map. With large text its figures scroll, and `controls` stay visible. */
-export function Dashboard({ header, controls }: DashboardProps): ReactNode {
+/** The dark panel below the map. With very large text `children` scroll, and `controls` stay visible. */
+export function Dashboard({ controls, children }: DashboardProps): ReactNode {
   const styles = useStyles();
   return (
     <OverlayTheme>
       <View style={styles.panel}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.figures}
-        >
-          {header}
-          {header && <Divider />}
-          <LiveMetrics />
-        </ScrollView>
+        {Children.toArray(children).length > 0 && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.figures}
+          >
+            {children}
+          </ScrollView>
+        )}
         <View style={styles.controls}>{controls}</View>
       </View>
     </OverlayTheme>
@@ -36,7 +31,7 @@ export function Dashboard({ header, controls }: DashboardProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   panel: {
-    maxHeight: "60%",
+    maxHeight: "66%",
     gap: SPACING.card,
     paddingVertical: SPACING.lg,
     borderTopLeftRadius: RADIUS.dashboard,

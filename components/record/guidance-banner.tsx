@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/app-text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useGuidance } from "@/hooks/use-guidance";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { useLiveGuidance } from "@/hooks/use-live-ride";
 
 import { BannerPanel, type BannerPanelProps } from "./banner-panel";
 import { TurnBanner } from "./turn-banner";
@@ -22,7 +22,7 @@ export function GuidanceBanner({
   onFinish,
 }: GuidanceBannerProps): ReactNode {
   const { t } = useTranslation();
-  const progress = useGuidance((state) => state.progress);
+  const progress = useLiveGuidance((state) => state.progress);
   const finishAction = {
     label: t("record.guidance.arrived.action"),
     isPrimary: true,
@@ -61,7 +61,7 @@ export function GuidanceBanner({
 function OffRouteBanner({ isLocked }: { isLocked: boolean }): ReactNode {
   const { t } = useTranslation();
   const { guidance, routeAttachment } = useAppCore();
-  const requestStatus = useGuidance((state) => state.rerouteStatus);
+  const requestStatus = useLiveGuidance((state) => state.rerouteStatus);
   const rerouteStatus = useIsOnline() ? requestStatus : "offline";
 
   const rerouteAction = {

@@ -2,20 +2,21 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MetricRow } from "@/components/ui/metric-row";
+import { useLiveRecorder } from "@/hooks/use-live-ride";
 import { useUnits } from "@/hooks/use-profile";
-import { useRecorder } from "@/hooks/use-recorder";
 import { formatTimer } from "@/lib/format/durations";
 import { formatDistance, formatSpeed } from "@/lib/format/measurements";
 
 export function LiveMetrics(): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const elapsedSeconds = useRecorder((state) => state.elapsedSeconds);
-  const distanceMeters = useRecorder((state) => state.distanceMeters);
-  const averageSpeedKmh = useRecorder((state) => state.averageSpeedKmh);
+  const elapsedSeconds = useLiveRecorder((state) => state.elapsedSeconds);
+  const distanceMeters = useLiveRecorder((state) => state.distanceMeters);
+  const averageSpeedKmh = useLiveRecorder((state) => state.averageSpeedKmh);
 
   return (
     <MetricRow
+      minColumnWidth="29%"
       metrics={[
         { label: t("record.time"), value: formatTimer(elapsedSeconds) },
         {

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { ButtonRow } from "@/components/ui/button-row";
 import { IconTile } from "@/components/ui/icon-tile";
 import { SPACING } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/use-is-compact";
 
 const STATEMENTS = [
   { key: "purpose", icon: "map-marker-path" },
@@ -17,12 +18,15 @@ const STATEMENTS = [
 /** What the app does with location. It precedes each system prompt that Record opens. */
 export function DisclosureList(): ReactNode {
   const { t } = useTranslation();
+  const variant = useIsCompact() ? "secondary" : "body";
   return (
     <View style={styles.list}>
       {STATEMENTS.map(({ key, icon }) => (
         <View key={key} style={styles.row}>
           <IconTile icon={icon} />
-          <AppText style={styles.text}>{t(`record.disclosure.${key}`)}</AppText>
+          <AppText variant={variant} style={styles.text}>
+            {t(`record.disclosure.${key}`)}
+          </AppText>
         </View>
       ))}
     </View>

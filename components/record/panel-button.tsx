@@ -27,6 +27,7 @@ export function PanelButton({
       <AppText
         variant="secondary"
         weight="bold"
+        align="center"
         color={isPrimary ? "onAccent" : "text"}
       >
         {label}

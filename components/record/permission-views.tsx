@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,7 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { StateMessage } from "@/components/ui/state-message";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useAppCore } from "@/hooks/use-app-core";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { createStylesHook } from "@/hooks/use-theme";
 
 import { DisclosureButtons, DisclosureList } from "./location-disclosure";
@@ -29,20 +31,29 @@ export function PermissionRequestView(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
+  const isCompact = useIsCompact();
   const { location } = useAppCore();
 
   return (
     <>
       <ScrollBody contentContainerStyle={styles.requestBody}>
-        <StateMessage
-          graphic={{ illustration: requestIllustration }}
-          title={t("record.disclosure.title")}
-          message={t("record.disclosure.nextStep")}
-        >
-          <Card style={styles.disclosure}>
-            <DisclosureList />
-          </Card>
-        </StateMessage>
+        {!isCompact && (
+          <Image
+            aria-hidden
+            source={requestIllustration}
+            contentFit="contain"
+            style={styles.illustration}
+          />
+        )}
+        <AppText role="heading" variant="sheetTitle" align="center">
+          {t("record.disclosure.title")}
+        </AppText>
+        <Card>
+          <DisclosureList />
+        </Card>
+        <AppText variant="secondary" color="muted" align="center">
+          {t("record.disclosure.nextStep")}
+        </AppText>
       </ScrollBody>
       <View style={styles.footer}>
         <DisclosureButtons
@@ -67,7 +78,7 @@ export function PermissionBlockedView({
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={styles.blockedBody}>
         <StateMessage
           graphic={{ illustration: BLOCKED_ILLUSTRATIONS[permission] }}
           title={t(`record.permission.${permission}.title`)}
@@ -98,13 +109,15 @@ export function PermissionBlockedView({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  requestBody: { paddingHorizontal: 0, paddingBottom: 0 },
-  disclosure: { alignSelf: "stretch", marginTop: SPACING.xs },
+  requestBody: { justifyContent: "center" },
+  illustration: { flexGrow: 1, minHeight: 80, maxHeight: 170 },
+  blockedBody: { paddingHorizontal: 0, paddingBottom: 0 },
   footer: {
-    gap: SPACING.card,
+    gap: SPACING.md,
     // The side borders lie outside the screen.
     marginHorizontal: -1,
     padding: SPACING.lg,
+    paddingTop: SPACING.md,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,

@@ -7,9 +7,9 @@ import { OverlayTheme } from "@/components/ui/app-theme";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { useLiveRecorder } from "@/hooks/use-live-ride";
 import { useOpenRecord } from "@/hooks/use-open-record";
 import { useUnits } from "@/hooks/use-profile";
-import { useRecorder } from "@/hooks/use-recorder";
 import { useRidePhase, useRideWarnings } from "@/hooks/use-ride-status";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTimer } from "@/lib/format/durations";
@@ -24,8 +24,8 @@ export function RideBar(): ReactNode {
   const units = useUnits();
   const phase = useRidePhase();
   const [warning] = useRideWarnings();
-  const elapsedSeconds = useRecorder((state) => state.elapsedSeconds);
-  const distanceMeters = useRecorder((state) => state.distanceMeters);
+  const elapsedSeconds = useLiveRecorder((state) => state.elapsedSeconds);
+  const distanceMeters = useLiveRecorder((state) => state.distanceMeters);
   const status = warning
     ? t(`record.warning.${warning}.title`)
     : t(`record.phase.${phase}`);

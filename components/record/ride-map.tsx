@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from "react";
 
 import { AppMap } from "@/components/map/app-map";
+import { useLiveRecorder } from "@/hooks/use-live-ride";
 import { useWatchedLocation } from "@/hooks/use-location";
-import { useRecorder } from "@/hooks/use-recorder";
 import { useRideLines, useRouteLine } from "@/hooks/use-ride-lines";
 import { useIsRiding } from "@/hooks/use-ride-status";
 import { useSetting } from "@/hooks/use-setting";
@@ -53,8 +53,8 @@ export function RideMap({
 
 /** Prefers the recorder's position, which has passed its filters. */
 function usePositionMarker(): MapMarker | null {
-  const ridePosition = useRecorder((state) => state.position);
-  const headingDegrees = useRecorder(
+  const ridePosition = useLiveRecorder((state) => state.position);
+  const headingDegrees = useLiveRecorder(
     (state) => state.headingDegrees ?? undefined,
   );
   const point = useWatchedLocation((state) => ridePosition ?? state.position);

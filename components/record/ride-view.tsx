@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from "react";
 
+import { Divider } from "@/components/ui/divider";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useAttachedRoute } from "@/hooks/use-attached-route";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useIsRiding } from "@/hooks/use-ride-status";
 import { useTouchLock } from "@/hooks/use-touch-lock";
 
@@ -9,6 +11,7 @@ import { Dashboard } from "./dashboard";
 import { FinishSheet } from "./finish-sheet";
 import { GpsIndicator } from "./gps-indicator";
 import { GuidanceBanner } from "./guidance-banner";
+import { LiveMetrics } from "./live-metrics";
 import { MapArea } from "./map-area";
 import { ReadyNotices } from "./ready-notices";
 import { RideControls } from "./ride-controls";
@@ -52,7 +55,11 @@ export function RideView(): ReactNode {
         isLocked={isLocked}
       />
       {isRiding ? (
-        <Dashboard header={<SpeedRow />} controls={controls} />
+        <Dashboard controls={controls}>
+          <SpeedRow />
+          <Divider />
+          <LiveMetrics />
+        </Dashboard>
       ) : (
         <ReadyDashboard />
       )}
@@ -66,11 +73,19 @@ export function RideView(): ReactNode {
 function ReadyDashboard(): ReactNode {
   const { routeAttachment } = useAppCore();
   const route = useAttachedRoute();
-  const header = route && (
-    <RouteRow
-      route={route}
-      onRemove={() => void routeAttachment.detachRoute()}
-    />
+  // The figures are all zero, so a short screen gives their space to the map.
+  const hasMetrics = !useIsCompact();
+
+  return (
+    <Dashboard controls={<StartButton />}>
+      {route && (
+        <RouteRow
+          route={route}
+          onRemove={() => void routeAttachment.detachRoute()}
+        />
+      )}
+      {route && hasMetrics && <Divider />}
+      {hasMetrics && <LiveMetrics />}
+    </Dashboard>
   );
-  return <Dashboard header={header} controls={<StartButton />} />;
 }

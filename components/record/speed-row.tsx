@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Figure } from "@/components/ui/figure";
+import { Icon } from "@/components/ui/icon";
 import { SPACING } from "@/constants/theme";
 import { TYPE_STYLES } from "@/constants/typography";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useGuidance } from "@/hooks/use-guidance";
+import { useLiveGuidance, useLiveRecorder } from "@/hooks/use-live-ride";
 import { useUnits } from "@/hooks/use-profile";
-import { useRecorder } from "@/hooks/use-recorder";
 import { useRidePhase } from "@/hooks/use-ride-status";
 import { formatDuration } from "@/lib/format/durations";
 import { formatShortDistance, formatSpeed } from "@/lib/format/measurements";
@@ -30,7 +30,7 @@ export function SpeedRow(): ReactNode {
 
 function CurrentSpeed(): ReactNode {
   const { t } = useTranslation();
-  const speedKmh = useRecorder((state) => state.speedKmh);
+  const speedKmh = useLiveRecorder((state) => state.speedKmh);
   const { value, unit, text } = formatSpeed(speedKmh ?? 0, useUnits());
   const isKnown = speedKmh !== null;
 
@@ -64,7 +64,8 @@ function PauseStatus({ phase }: PauseStatusProps): ReactNode {
 
   return (
     <View accessible style={styles.pauseStatus}>
-      <AppText variant="figureLarge" color="warning">
+      <Icon name="pause-circle" size={20} color="warning" />
+      <AppText variant="pageTitle" weight="extrabold" color="warning">
         {title}
       </AppText>
       <AppText variant="secondary" weight="semibold" color="muted">
@@ -77,7 +78,7 @@ function PauseStatus({ phase }: PauseStatusProps): ReactNode {
 function RemainingRoute(): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const progress = useGuidance((state) => state.progress);
+  const progress = useLiveGuidance((state) => state.progress);
   if (!progress || progress.status === "arrived") return null;
 
   return (

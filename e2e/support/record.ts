@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { runSql } from "./database";
 import { rideDistance, setLocationPermission } from "./gps";
 import { openTab, pressButton } from "./preview";
 
@@ -40,4 +41,15 @@ export async function saveRide(page, title = undefined) {
   if (title) await page.getByLabel("Ride title").fill(title);
   await pressButton(page, "Save ride");
   await expect(page).toHaveURL("/history");
+}
+
+/** Returns the rows of the `rides` table that belong to `email`. */
+export function listDatabaseRides(email) {
+  const sql = `
+    SELECT coalesce(json_agg(ride), '[]') FROM (
+      SELECT title, distance_m, route_option_id
+      FROM rides JOIN users ON users.id = rides.user_id
+      WHERE users.email = :'email'
+    ) AS ride`;
+  return JSON.parse(runSql(sql, { email }));
 }

@@ -28,7 +28,7 @@ export const record = {
   route: {
     destination: "To {{destination}}",
     remove: "Remove route",
-    remainingDistance: "{{distance}} to go",
+    remainingDistance: "{{distance}} to\u00a0go",
     remainingTime: "About {{duration}}",
   },
   map: {
@@ -90,7 +90,7 @@ export const record = {
   mountLaw: {
     title: "Mount it or pocket it",
     message:
-      "By NSW law, your phone must be in a mount on the bike for you to look at it as you ride.",
+      "By NSW law, your phone must be in a mount on the bike if you look at it while riding.",
     action: "Got it",
   },
   warning: {

@@ -1,0 +1,114 @@
+import { describe, expect, it } from "@jest/globals";
+import { screen } from "expo-router/testing-library";
+
+import { advanceTime, pressControl } from "../../support/account-steps";
+import {
+  changePermission,
+  renderRecord,
+  renderRide,
+} from "../../support/ride-screen-steps";
+
+describe("before the first request", () => {
+  it("discloses the use of location and does not ask by itself", async () => {
+    const { services } = await renderRecord({ permission: "not-asked" });
+
+    expect(screen.getByText(/precise location to map your ride/)).toBeVisible();
+    expect(screen.getByText(/when the app is closed/)).toBeVisible();
+    expect(screen.getByText(/stops when you tap Finish/)).toBeVisible();
+    expect(screen.getByText(/goes to our server/)).toBeVisible();
+    expect(services.location.requestCount).toBe(0);
+  });
+
+  it("enables Start once the rider grants permission", async () => {
+    await renderRecord({ permission: "not-asked" });
+
+    await pressControl("Continue");
+
+    expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+  });
+
+  it("leaves for Routes without asking on Not now", async () => {
+    const { services } = await renderRecord({ permission: "not-asked" });
+
+    await pressControl("Not now");
+
+    expect(screen).toHavePathname("/");
+    expect(services.location.requestCount).toBe(0);
+  });
+});
+
+describe.each([
+  ["denied", "Location not allowed", "app"],
+  ["approximate", "Precise location is off", "app"],
+  ["switched-off", "Location is switched off", "location"],
+])("with permission %s", (permission, expectedStatus, expectedPage) => {
+  it("explains why Start is disabled", async () => {
+    await renderRecord({ permission });
+
+    expect(screen.getByText(expectedStatus)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+  });
+
+  it("opens the settings page that fixes it", async () => {
+    const { services } = await renderRecord({ permission });
+
+    await pressControl("Open Settings");
+
+    expect(services.systemSettings.openedPages).toEqual([expectedPage]);
+  });
+
+  it("warns during a ride and keeps the dashboard", async () => {
+    const app = await renderRide();
+
+    await changePermission(app, permission);
+
+    expect(screen.getByText(expectedStatus)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Finish" })).toBeEnabled();
+  });
+});
+
+it("enables Start on return from Settings", async () => {
+  const app = await renderRecord({ permission: "denied" });
+
+  await changePermission(app, "always");
+
+  expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+});
+
+it("enables Start when quick settings switch location on", async () => {
+  const { services } = await renderRecord({ permission: "switched-off" });
+
+  services.location.setPermission("always");
+  await advanceTime(5000);
+
+  expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+});
+
+describe("with permission while-using", () => {
+  const WARNING = "Recording may stop in the background";
+
+  it("warns and allows Start", async () => {
+    await renderRecord({ permission: "while-using" });
+
+    expect(screen.getByText(WARNING)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+  });
+
+  it("shows the disclosure before the background request", async () => {
+    const { services } = await renderRecord({ permission: "while-using" });
+
+    await pressControl("Allow always");
+
+    expect(screen.getByText(/when the app is closed/)).toBeVisible();
+    expect(services.location.requestCount).toBe(0);
+  });
+
+  it("removes the warning once the rider allows always", async () => {
+    await renderRecord({ permission: "while-using" });
+
+    await pressControl("Allow always");
+    await pressControl("Continue");
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+});
