@@ -4,6 +4,7 @@ import getpass
 import logging
 import signal
 import sys
+from datetime import UTC, datetime
 from typing import Annotated
 
 import psycopg
@@ -18,6 +19,7 @@ from dev.fake_platform_token_verifier import FakePlatformTokenVerifier
 from dev.fake_routing_service import FakeRoutingService
 from dev.map_data import build_missing_map_data
 from dev.router import DevState, add_preview_support
+from dev.sample_rider.seed import seed_sample_rider
 from dev.settings import DevSettings
 from wattleway.app import create_app
 from wattleway.core.database import create_database_engine
@@ -69,7 +71,7 @@ def select_routing_service(settings: DevSettings) -> RoutingService:
         return FakeRoutingService()
 
 
-def create_dev_app(settings: DevSettings) -> FastAPI:
+def create_dev_app(settings: DevSettings, *, has_sample_rider: bool = False) -> FastAPI:
     mail_sender = FakeMailSender()
     routing_service = select_routing_service(settings)
     app = create_app(settings, mail_sender, FakePlatformTokenVerifier(), routing_service)
@@ -79,6 +81,9 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         has_road_network=not isinstance(routing_service, FakeRoutingService),
     )
     add_preview_support(app, state)
+    if has_sample_rider:
+        with app.state.session_factory() as session:
+            seed_sample_rider(session, routing_service, datetime.now(UTC))
     return app
 
 
@@ -94,7 +99,7 @@ def run_dev_server(
     prepare_database(settings.database_url, should_reset=should_reset)
     build_missing_map_data(settings)
     uvicorn.run(
-        create_dev_app(settings),
+        create_dev_app(settings, has_sample_rider=True),
         host=host,
         port=port,
         proxy_headers=False,
