@@ -2,10 +2,12 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 
 import type { AccountFailure } from "@/lib/account/account-failure";
+import { removeGpxExport } from "@/lib/gpx/share-gpx";
 import type { RideSummary } from "@/lib/rides/ride-types";
 
 import { useAccountAction } from "./use-account-action";
 import { useRider } from "./use-rider";
+import { useServices } from "./use-services";
 
 export interface RideDeletion {
   isConfirming: boolean;
@@ -21,6 +23,7 @@ export interface RideDeletion {
 export function useRideDeletion(): RideDeletion {
   const router = useRouter();
   const rider = useRider();
+  const { fileStore } = useServices();
   const { isBusy, failure, runOperation } = useAccountAction();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deletedRide, setDeletedRide] = useState<RideSummary>();
@@ -34,6 +37,7 @@ export function useRideDeletion(): RideDeletion {
     deleteRide: (ride) =>
       runOperation(async () => {
         setDeletedRide(ride);
+        await removeGpxExport(fileStore, rider?.id);
         await rider?.rides.deleteRide(ride.id);
         setIsConfirming(false);
         router.dismissTo("/history");

@@ -42,7 +42,7 @@ export function GoalSheet({ onClose }: GoalSheetProps): ReactNode {
           </AppText>
         }
       />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
       <ButtonRow
         primary={{ label: t("history.goal.save"), onPress: submitForm }}
         secondary={

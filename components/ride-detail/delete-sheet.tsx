@@ -27,7 +27,7 @@ export function DeleteSheet({ ride, deletion }: DeleteSheetProps): ReactNode {
       cancelLabel={t("history.detail.keep")}
       onCancel={() => deletion.setIsConfirming(false)}
     >
-      <FailureNotice failure={deletion.failure} />
+      {deletion.failure && <FailureNotice failure={deletion.failure} />}
     </ConfirmSheet>
   );
 }

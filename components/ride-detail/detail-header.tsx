@@ -7,6 +7,7 @@ import { StatusBarScrim } from "@/components/map/status-bar-scrim";
 import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton, type IconButtonProps } from "@/components/ui/icon-button";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { SPACING } from "@/constants/theme";
 import { useGoBack } from "@/hooks/use-go-back";
 import { createStylesHook } from "@/hooks/use-theme";
 
@@ -14,6 +15,8 @@ interface DetailHeaderProps {
   title: string;
   isOverMap: boolean;
   onDelete: () => void;
+  /** Omit while there is no track. */
+  onExpandMap?: () => void;
 }
 
 /** Buttons that float on the map, and become an opaque bar once the map has scrolled away. */
@@ -21,6 +24,7 @@ export function DetailHeader({
   title,
   isOverMap,
   onDelete,
+  onExpandMap,
 }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -41,7 +45,16 @@ export function DetailHeader({
             label={t("common.back")}
             onPress={goBack}
           />
-          <MapButton {...deleteButton} />
+          <View style={styles.actions}>
+            {onExpandMap && (
+              <MapButton
+                icon="arrow-expand"
+                label={t("history.detail.expandMap")}
+                onPress={onExpandMap}
+              />
+            )}
+            <MapButton {...deleteButton} />
+          </View>
         </HeaderBar>
       </View>
     );
@@ -59,6 +72,7 @@ export function DetailHeader({
 
 const useStyles = createStylesHook((colors) => ({
   header: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+  actions: { flexDirection: "row", gap: SPACING.cardGap },
   opaqueHeader: {
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

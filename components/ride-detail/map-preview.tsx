@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { MapButton } from "@/components/map/map-button";
 import { Icon } from "@/components/ui/icon";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { RADIUS } from "@/constants/theme";
 import type { RideTrackState } from "@/hooks/use-ride-track";
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 
@@ -13,14 +12,12 @@ import { RideMap } from "./ride-map";
 interface MapPreviewProps extends RideTrackState {
   /** Excludes the part behind the rounded corners of the body. */
   height: number;
-  onExpand: () => void;
 }
 
 export function MapPreview({
   savedRide,
   isMissing,
   height,
-  onExpand,
 }: MapPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -36,19 +33,11 @@ export function MapPreview({
         />
       )}
       {savedRide && (
-        <>
-          <RideMap
-            track={savedRide}
-            bottomPadding={RADIUS.sheet}
-            isInteractive={false}
-          />
-          <MapButton
-            icon="arrow-expand"
-            label={t("history.detail.expandMap")}
-            onPress={onExpand}
-            style={styles.expandButton}
-          />
-        </>
+        <RideMap
+          track={savedRide}
+          bottomPadding={RADIUS.sheet}
+          isInteractive={false}
+        />
       )}
     </View>
   );
@@ -60,11 +49,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: "center",
     marginBottom: -RADIUS.sheet,
     backgroundColor: colors.mapBackground,
-  },
-  // Clears the map provider's legal link.
-  expandButton: {
-    position: "absolute",
-    right: SPACING.lg,
-    bottom: RADIUS.sheet + SPACING.xxxl,
   },
 }));

@@ -37,7 +37,7 @@ export function RenameSheet({ ride, onClose }: RenameSheetProps): ReactNode {
       onClose={canDismiss ? onClose : () => setIsAskingToSave(true)}
     >
       <RideTitleField {...fieldProps} autoFocus />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
       <ButtonRow
         primary={{ label: t("common.save"), onPress: submitForm }}
         secondary={{

@@ -69,6 +69,7 @@ function DetailPage({
       <DetailHeader
         title={ride.title}
         isOverMap={isOverMap}
+        onExpandMap={savedRide ? onExpandMap : undefined}
         onDelete={onDelete}
       />
       <ScrollView
@@ -78,7 +79,7 @@ function DetailPage({
           setIsOverMap(nativeEvent.contentOffset.y < mapScrollLimit)
         }
       >
-        <MapPreview {...trackState} height={mapHeight} onExpand={onExpandMap} />
+        <MapPreview {...trackState} height={mapHeight} />
         <View style={[styles.body, { marginBottom: insets.bottom }]}>
           <RideHeading ride={ride} />
           {isMissing && <MissingTrackNotice />}

@@ -23,7 +23,7 @@ export function RideMap({
   isInteractive,
 }: RideMapProps): ReactNode {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + SPACING.lg;
+  const top = useSafeAreaInsets().top + SPACING.xxl;
   const scene = useMemo(
     () => createTrackScene(splitTrackSegments(track), colors),
     [track, colors],

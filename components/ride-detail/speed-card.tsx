@@ -46,6 +46,7 @@ export function SpeedCard({ timing }: SpeedCardProps): ReactNode {
         startLabel={formatCompactDistance(0, units).text}
         endLabel={formatDistance(timing.distanceMeters, units).text}
         formatYLabel={formatNumber}
+        hasZeroBaseline
       />
     </Card>
   );

@@ -29,10 +29,16 @@ interface LineChartProps {
   startLabel: string;
   endLabel: string;
   formatYLabel: (y: number) => string;
+  /** Starts the y axis at 0, and not just below the lowest point. */
+  hasZeroBaseline?: boolean;
 }
 
-function calculateYDomain(points: readonly ChartPoint[]): [number, number] {
+function calculateYDomain(
+  points: readonly ChartPoint[],
+  hasZeroBaseline: boolean,
+): [number, number] {
   const values = points.map(({ y }) => y);
+  if (hasZeroBaseline) values.push(0);
   const bottom = Math.floor(Math.min(...values) / Y_AXIS_STEP) * Y_AXIS_STEP;
   const stepCountPerHalf = Math.ceil(
     (Math.max(...values) - bottom) / (2 * Y_AXIS_STEP),
@@ -46,11 +52,12 @@ export function LineChart({
   startLabel,
   endLabel,
   formatYLabel,
+  hasZeroBaseline = false,
 }: LineChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
-  const [bottom, top] = calculateYDomain(points);
+  const [bottom, top] = calculateYDomain(points, hasZeroBaseline);
   const ticks = [top, (top + bottom) / 2, bottom];
   const xValues = points.map(({ x }) => x);
   const scaleX = scaleLinear(

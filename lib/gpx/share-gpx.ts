@@ -1,22 +1,30 @@
-import type { DeviceServices } from "@/lib/services";
+import type { DeviceServices, FileStore } from "@/lib/services";
 import { getDevicePath, getRiderPath } from "@/lib/storage/storage-paths";
 
 import type { GpxFile } from "./gpx-file";
 
+function getExportDirectory(riderId: string | undefined): string {
+  return riderId ? getRiderPath(riderId, "exports") : getDevicePath("exports");
+}
+
+export function removeGpxExport(
+  fileStore: FileStore,
+  riderId: string | undefined,
+): Promise<void> {
+  return fileStore.removeDirectory(getExportDirectory(riderId));
+}
+
 /**
  * Opens the share sheet for `file`. The receiving app can read it after the sheet closes,
- * so it stays until the next export or the deletion of the account of `riderId`.
+ * so it stays until the next export, or the deletion of a ride or of the account.
  */
 export async function shareGpx(
   { fileStore, sharing }: Pick<DeviceServices, "fileStore" | "sharing">,
   file: GpxFile,
   riderId: string | undefined,
 ): Promise<void> {
-  const directory = riderId
-    ? getRiderPath(riderId, "exports")
-    : getDevicePath("exports");
-  const path = `${directory}/${file.name}`;
-  await fileStore.removeDirectory(directory);
+  const path = `${getExportDirectory(riderId)}/${file.name}`;
+  await removeGpxExport(fileStore, riderId);
   await fileStore.write(path, file.text);
 
   const uri = await fileStore.getUri(path);
