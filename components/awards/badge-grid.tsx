@@ -30,6 +30,12 @@ interface BadgeGridProps {
   onSelect: (badgeId: string) => void;
 }
 
+interface GridSection {
+  key: "earned" | "stillToEarn";
+  count: number;
+  data: BadgeEntry[][];
+}
+
 function splitIntoRows(
   entries: BadgeEntry[],
   columnCount: number,
@@ -39,6 +45,22 @@ function splitIntoRows(
     (_, rowIndex) =>
       entries.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
+}
+
+function createSections(
+  collection: BadgeCollection,
+  columnCount: number,
+): GridSection[] {
+  return [
+    { key: "earned" as const, entries: collection.earned },
+    { key: "stillToEarn" as const, entries: collection.locked },
+  ]
+    .filter(({ entries }) => entries.length > 0)
+    .map(({ key, entries }) => ({
+      key,
+      count: entries.length,
+      data: splitIntoRows(entries, columnCount),
+    }));
 }
 
 export function BadgeGrid({
@@ -54,22 +76,11 @@ export function BadgeGrid({
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
   const tileWidth = rowWidth / columnCount - TILE_GAP;
 
-  const sections = [
-    { key: "earned" as const, entries: collection.earned },
-    { key: "stillToEarn" as const, entries: collection.locked },
-  ]
-    .filter(({ entries }) => entries.length > 0)
-    .map(({ key, entries }) => ({
-      key,
-      count: entries.length,
-      data: splitIntoRows(entries, columnCount),
-    }));
-
   return (
     <>
       <CaptionSample onMeasure={setMinTileWidth} />
       <SectionList
-        sections={sections}
+        sections={createSections(collection, columnCount)}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

@@ -1,8 +1,7 @@
-import { createRideFixture } from "@/tests/support/ride-fixtures";
-
 import { callApi, createRider, launchSignedIn } from "../support/account";
 import { dismissCelebration, expectEarnedBadge } from "../support/awards";
 import { runSql } from "../support/database";
+import { uploadRide } from "../support/history";
 import { relaunchApp } from "../support/preview";
 import { expect, test } from "../support/test";
 
@@ -16,13 +15,9 @@ test.afterEach(() => {
 test("a new badge whose criterion the rider already meets is awarded on the next launch", async ({
   page,
 }) => {
-  // Every test sees the badge, so only a ride that no other test's rider has may earn it.
-  const { id, ...ride } = createRideFixture({ distance_m: 14_500_000 });
   const rider = await createRider(page);
-  await callApi(page, rider, `PUT /rides/${id}`, {
-    ...ride,
-    updated_at: new Date().toISOString(),
-  });
+  // Every test sees the new badge, so it must need a longer ride than any other test's rider has.
+  await uploadRide(page, rider, { distance_m: 14_500_000 });
   await launchSignedIn(page, { rider, url: "/awards" });
   await expectEarnedBadge(page, "First ride");
 

@@ -1,13 +1,12 @@
 import { subDays } from "date-fns/subDays";
 
-import { createRideFixture } from "@/tests/support/ride-fixtures";
-
 import { callApi, createRider, launchSignedIn } from "../support/account";
 import {
   dismissCelebration,
   expectEarnedBadge,
   getCelebration,
 } from "../support/awards";
+import { uploadRide } from "../support/history";
 import {
   captureScreen,
   pressButton,
@@ -18,11 +17,7 @@ import { expect, test } from "../support/test";
 
 async function uploadRides(page, rider, distancesMeters) {
   for (const distance_m of distancesMeters) {
-    const { id, ...ride } = createRideFixture({ distance_m });
-    await callApi(page, rider, `PUT /rides/${id}`, {
-      ...ride,
-      updated_at: new Date().toISOString(),
-    });
+    await uploadRide(page, rider, { distance_m });
   }
 }
 

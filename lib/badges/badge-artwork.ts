@@ -6,7 +6,7 @@ import { formatNumber } from "@/lib/format/measurements";
 import { i18n } from "@/lib/i18n";
 
 /** The text on the face of a badge. */
-export interface BadgeInscription {
+interface BadgeInscription {
   value: string;
   unit?: string;
 }
