@@ -53,7 +53,7 @@ export default function FirstRideScreen(): ReactNode {
         </View>
       </ScrollBody>
       <ActionBar>
-        <FailureNotice failure={failure} />
+        {failure && <FailureNotice failure={failure} />}
         <ButtonRow
           primary={{
             label: t("account.firstRide.submit"),

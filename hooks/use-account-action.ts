@@ -7,7 +7,7 @@ import {
 
 import { useAppCore } from "./use-app-core";
 
-interface AccountAction {
+export interface AccountAction {
   isBusy: boolean;
   failure: AccountFailure | null;
   /** Never rejects. It ignores `operation` while an earlier one is running. */

@@ -43,7 +43,7 @@ export function CodeStep({ email }: CodeStepProps): ReactNode {
         isInvalid={isRefused}
         onChangeText={entry.changeText}
       />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
       {code.length === EMAIL_CODE_LENGTH ? (
         <Button
           label={t(failure ? "common.retry" : "account.signIn.signingIn")}

@@ -60,10 +60,14 @@ export function EmailStep({
         placeholder={t("account.signIn.emailPlaceholder")}
         onChange={clearFailure}
       />
-      <FailureNotice
-        failure={failure}
-        action={failure?.kind === "rateLimited" ? earlierCodeAction : undefined}
-      />
+      {failure && (
+        <FailureNotice
+          failure={failure}
+          action={
+            failure.kind === "rateLimited" ? earlierCodeAction : undefined
+          }
+        />
+      )}
       <Button
         label={t(
           isConnectionFailure(failure)

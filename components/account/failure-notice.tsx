@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform } from "react-native";
 
 import { Notice } from "@/components/ui/notice";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import {
   type AccountFailure,
   isConnectionFailure,
@@ -10,7 +10,7 @@ import {
 import { formatDuration } from "@/lib/format/durations";
 
 interface FailureNoticeProps {
-  failure: AccountFailure | null;
+  failure: AccountFailure;
   action?: { label: string; onPress: () => void };
 }
 
@@ -19,25 +19,18 @@ export function FailureNotice({
   action,
 }: FailureNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const title = failure && t(`account.failure.${failure.kind}.title`);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (title && Platform.OS === "ios")
-      AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
-  if (!failure || !title) return null;
-  const waitMinutes = Math.ceil((failure.retryAfterSeconds ?? 0) / 60);
-  const isConnection = isConnectionFailure(failure);
+  const title = t(`account.failure.${failure.kind}.title`);
+  const delayMinutes = Math.ceil((failure.retryAfterSeconds ?? 0) / 60);
+  const isTransient = isConnectionFailure(failure);
+  useAnnouncement(title);
 
   return (
     <Notice
-      tone={isConnection ? "warning" : "error"}
-      icon={isConnection ? "cloud-off-outline" : "alert-circle"}
+      tone={isTransient ? "warning" : "error"}
+      icon={isTransient ? "cloud-off-outline" : "alert-circle"}
       title={title}
       message={t(`account.failure.${failure.kind}.message`, {
-        wait: formatDuration(waitMinutes * 60),
+        delay: formatDuration(delayMinutes * 60),
       })}
       action={action}
     />

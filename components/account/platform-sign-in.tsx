@@ -49,7 +49,7 @@ export function PlatformSignIn({ service }: PlatformSignInProps): ReactNode {
       ) : (
         <service.ProviderButton scheme={scheme} onPress={startSignIn} />
       )}
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
       <View style={styles.separator}>
         <View style={styles.rule}>
           <Divider />

@@ -7,7 +7,10 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Sheet } from "@/components/ui/sheet";
-import { useAccountAction } from "@/hooks/use-account-action";
+import {
+  type AccountAction,
+  useAccountAction,
+} from "@/hooks/use-account-action";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useIsSessionExpired, useRider } from "@/hooks/use-rider";
@@ -23,16 +26,14 @@ export function DeleteAccountSheet({
   onComplete,
 }: DeleteAccountSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { session } = useAppCore();
-  const { isBusy, failure, runOperation } = useAccountAction();
-  const isOnline = useIsOnline();
+  const deletion = useAccountAction();
   const isExpired = useIsSessionExpired();
   // After a lost response, a later sync completes the deletion, so success is read from the session.
-  const isDeleted = useRider() === null && !isBusy;
+  const isDeleted = useRider() === null && !deletion.isBusy;
 
   // A sent request cannot be cancelled, and a ride that starts during it would be erased.
   function cancelUnlessBusy(): void {
-    if (!isBusy) onCancel();
+    if (!deletion.isBusy) onCancel();
   }
 
   if (isDeleted) {
@@ -50,25 +51,45 @@ export function DeleteAccountSheet({
       {isExpired ? (
         <SignInPrompt onLeave={onCancel} />
       ) : (
-        <>
-          <FailureNotice failure={isOnline ? failure : { kind: "offline" }} />
-          <ButtonRow
-            primary={{
-              label: t("account.deletion.confirm"),
-              variant: "destructive",
-              isBusy,
-              isDisabled: !isOnline,
-              onPress: () => runOperation(() => session.deleteAccount()),
-            }}
-            secondary={{
-              label: t("common.cancel"),
-              isDisabled: isBusy,
-              onPress: onCancel,
-            }}
-          />
-        </>
+        <DeletionButtons deletion={deletion} onCancel={onCancel} />
       )}
     </Sheet>
+  );
+}
+
+interface DeletionButtonsProps {
+  deletion: AccountAction;
+  onCancel: () => void;
+}
+
+function DeletionButtons({
+  deletion,
+  onCancel,
+}: DeletionButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useAppCore();
+  const isOnline = useIsOnline();
+  const { isBusy, runOperation } = deletion;
+  const failure = isOnline ? deletion.failure : ({ kind: "offline" } as const);
+
+  return (
+    <>
+      {failure && <FailureNotice failure={failure} />}
+      <ButtonRow
+        primary={{
+          label: t("account.deletion.confirm"),
+          variant: "destructive",
+          isBusy,
+          isDisabled: !isOnline,
+          onPress: () => runOperation(() => session.deleteAccount()),
+        }}
+        secondary={{
+          label: t("common.cancel"),
+          isDisabled: isBusy,
+          onPress: onCancel,
+        }}
+      />
+    </>
   );
 }
 

@@ -53,7 +53,7 @@ function UnitsRow(): ReactNode {
         selectedValue={selectedUnits}
         onSelect={selectUnits}
       />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
     </SettingsRow>
   );
 }

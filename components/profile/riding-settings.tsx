@@ -77,7 +77,7 @@ function AbilitySheet({ onClose }: EditorSheetProps): ReactNode {
         selectedAbility={profile.ability}
         onSelect={(ability) => void saveFields({ ability })}
       />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
     </Sheet>
   );
 }
@@ -90,7 +90,7 @@ function WeightSheet({ onClose }: EditorSheetProps): ReactNode {
   return (
     <Sheet title={t("account.weight.question")} onClose={onClose}>
       <WeightField autoFocus form={form} />
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
       <Button label={t("common.save")} onPress={form.submitForm} />
     </Sheet>
   );

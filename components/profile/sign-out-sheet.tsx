@@ -48,7 +48,7 @@ export function SignOutSheet({
           message={t("account.signOut.unsentMessage", { count })}
         />
       )}
-      <FailureNotice failure={failure} />
+      {failure && <FailureNotice failure={failure} />}
     </ConfirmSheet>
   );
 }

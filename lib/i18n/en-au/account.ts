@@ -34,7 +34,7 @@ export const account = {
     },
     rateLimited: {
       title: "Too many requests",
-      message: "Try again in {{wait}}.",
+      message: "Try again in {{delay}}.",
     },
     invalidEmail: {
       title: "Can’t send to that address",

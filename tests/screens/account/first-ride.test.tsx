@@ -1,5 +1,6 @@
 import { expect, it, jest } from "@jest/globals";
 import { act, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import {
   completeSignIn,
@@ -10,6 +11,7 @@ import {
 } from "../../support/account-steps";
 import { renderApp } from "../../support/render-app";
 import { createRideFixture } from "../../support/ride-fixtures";
+import { pressAndroidBack } from "../../support/ride-screen-steps";
 
 function renderNewRider() {
   return renderSignedIn({ profile: { ability: null } });
@@ -106,3 +108,14 @@ it.each([
 
   expect(screen).toHavePathname("/record");
 });
+
+if (Platform.OS === "android") {
+  it("does not trap the back button", async () => {
+    await openQuestions();
+
+    await pressAndroidBack();
+    await pressAndroidBack();
+
+    expect(screen).toHavePathname("/");
+  });
+}

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "@jest/globals";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import {
   advanceTime,
@@ -12,6 +13,7 @@ import {
 } from "../../support/account-steps";
 import { FAKE_EMAIL } from "../../support/fake-api";
 import { renderApp } from "../../support/render-app";
+import { pressAndroidBack } from "../../support/ride-screen-steps";
 
 /** Launches for a guest whose account has already answered the first-ride questions. */
 async function renderGuest(url) {
@@ -128,3 +130,26 @@ describe("a rider whose session has expired", () => {
     ).toBeVisible();
   });
 });
+
+if (Platform.OS === "android") {
+  describe("the back button", () => {
+    it("returns from Sign-in to the previous tab", async () => {
+      await renderGuest("/learn");
+      await pressControl("Record", "tab");
+
+      await pressAndroidBack();
+
+      expect(screen).toHavePathname("/learn");
+    });
+
+    it("returns from the code to the address", async () => {
+      await renderGuest("/learn");
+      await pressControl("Record", "tab");
+      await submitEmail();
+
+      await pressAndroidBack();
+
+      expect(screen.getByLabelText("E-mail address")).toBeVisible();
+    });
+  });
+}
