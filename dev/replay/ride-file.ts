@@ -22,6 +22,7 @@ const COLUMN_NAMES = [
   "accuracy_m",
   "speed_ms",
 ] as const;
+const MIN_FIX_INTERVAL_MS = 40;
 
 type ColumnName = (typeof COLUMN_NAMES)[number];
 
@@ -67,16 +68,31 @@ function parseRow(
 
   const timestampMs = parseNumber("timestamp_ms");
   if (event !== "fix") return { event, timestampMs };
+  const hasPosition = getCell("lat") !== "" || getCell("lon") !== "";
   return {
     event,
     timestampMs,
-    lat: parseNumber("lat", 90),
-    lon: parseNumber("lon", 180),
+    lat: hasPosition ? parseNumber("lat", 90) : NaN,
+    lon: hasPosition ? parseNumber("lon", 180) : NaN,
     accuracyMeters:
       getCell("accuracy_m") === "" ? 0 : parseNumber("accuracy_m"),
     speedMetersPerSecond:
       getCell("speed_ms") === "" ? null : parseNumber("speed_ms"),
   };
+}
+
+/** Timestamps in seconds would replay as a ride in which every fix is too fast. */
+function validateTimestampUnit(rows: readonly RideRow[]): void {
+  const shortIntervalCount = rows.filter(({ timestampMs }, index) => {
+    const intervalMs =
+      timestampMs - (rows[index - 1]?.timestampMs ?? -Infinity);
+    return intervalMs > 0 && intervalMs < MIN_FIX_INTERVAL_MS;
+  }).length;
+  if (shortIntervalCount >= rows.length / 2) {
+    throw new Error(
+      `most rows are under ${MIN_FIX_INTERVAL_MS} ms apart; timestamp_ms must be in milliseconds`,
+    );
+  }
 }
 
 /** Parses rows of fixes and taps. Throws an error that names the line and value that it cannot read. */
@@ -86,7 +102,9 @@ export function parseRideCsv(text: string): RideRow[] {
     preview: 1,
     skipEmptyLines: true,
   }).meta;
-  const { data } = Papa.parse<string[]>(text, { delimiter });
+  const { data } = Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), {
+    delimiter,
+  });
   const lines = data.map((cells) =>
     cells.map((cell) => cell.trim().toLowerCase()),
   );
@@ -105,6 +123,7 @@ export function parseRideCsv(text: string): RideRow[] {
       : [],
   );
   if (rows.length === 0) throw new Error("no rows after the header line");
+  validateTimestampUnit(rows);
   return rows;
 }
 

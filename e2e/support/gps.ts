@@ -1,5 +1,3 @@
-import { expect } from "@playwright/test";
-
 import { setPreviewControl } from "./preview";
 
 /** `name` is "Not asked" (the default), "Always", "While using", "Approximate", "Denied" or "Switched off". */
@@ -35,11 +33,4 @@ export async function leaveRoute(page) {
 
 export async function rideToDestination(page) {
   await setPreviewControl(page, "Skip ahead", "Travel to the end");
-}
-
-export async function expectSpokenText(page, pattern) {
-  await expect(page.locator("[data-spoken-text]")).toHaveAttribute(
-    "data-spoken-text",
-    pattern,
-  );
 }

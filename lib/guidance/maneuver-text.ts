@@ -1,7 +1,7 @@
 import type { Maneuver } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 
-export interface ManeuverText {
+interface ManeuverText {
   /** "Turn right" */
   action: string;
   /** What the maneuver leads to: "George Street", "Bike path" or the destination. */
@@ -9,6 +9,9 @@ export interface ManeuverText {
   /** "Turn right onto George Street" */
   sentence: string;
 }
+
+const PATH_NAME_PATTERN =
+  /(cycleway|bikeway|greenway|walkway|pathway|path|bridge|trail|track|walk|steps|stairs)( ramp| link)?$/i;
 
 function describeAction({
   kind,
@@ -33,6 +36,23 @@ function selectSentenceForm({
   return roundabout_exit === null ? "turn" : "roundabout";
 }
 
+function describeWay({ street_name, road_type }: Maneuver): {
+  label: string;
+  phrase: string;
+} {
+  if (street_name === null)
+    return i18n.t(`guidance.unnamedWay.${road_type}`, { returnObjects: true });
+  // An unnamed path has the name of the street beside it, and the rider must not be sent onto that street.
+  const isPath = road_type === "cycleway" || road_type === "walk";
+  if (isPath && !PATH_NAME_PATTERN.test(street_name)) {
+    return i18n.t(`guidance.pathAlongStreet.${road_type}`, {
+      street: street_name,
+      returnObjects: true,
+    });
+  }
+  return { label: street_name, phrase: street_name };
+}
+
 /** Words a maneuver for the turn list, the turn banner and speech. */
 export function describeManeuver(
   maneuver: Maneuver,
@@ -50,14 +70,12 @@ export function describeManeuver(
     };
   }
 
-  const { street_name, road_type } = maneuver;
-  const target =
-    street_name ?? i18n.t(`guidance.unnamedWay.${road_type}.label`);
+  const { label: target, phrase: way } = describeWay(maneuver);
   const sentence = i18n.t(`guidance.sentence.${selectSentenceForm(maneuver)}`, {
     action,
-    way: street_name ?? i18n.t(`guidance.unnamedWay.${road_type}.phrase`),
+    way,
   });
-  if (road_type !== "walk") return { action, target, sentence };
+  if (maneuver.road_type !== "walk") return { action, target, sentence };
   return {
     action,
     target: i18n.t("guidance.walkedWayLabel", { way: target }),

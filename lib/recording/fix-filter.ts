@@ -8,7 +8,7 @@ const REJECTIONS_FOR_NEW_SEGMENT = 5;
 
 type Rejection = "clock-fault" | "jump";
 
-export type FilterResult =
+type FilterResult =
   | { outcome: "dropped" | "rejected" | "accepted" }
   /** The last accepted fix was the outlier, and `fixes` start a new segment. */
   | { outcome: "new-segment"; cause: Rejection; fixes: RecordedFix[] };

@@ -21,8 +21,10 @@ import type { RideLog } from "./ride-log";
 import { SignalMonitor } from "./signal-monitor";
 import type { RiderMotion } from "./track-builder";
 
-/** After this long paused or without a process, a ride needs a tap on Resume to use location again. */
-const INACTIVITY_TIMEOUT_MS = 60 * 60 * 1000;
+const HOUR_MS = 3_600_000;
+const PAUSED_TRACKING_TIMEOUT_MS = HOUR_MS;
+// Longer than a lunch indoors with no accurate fix, and shorter than the day between two commutes.
+const RECOVERY_TIMEOUT_MS = 4 * HOUR_MS;
 
 /** A ride between Start and Save. Each change applies at once and is appended to `log`, which the caller flushes. */
 export class OpenRide {
@@ -60,7 +62,7 @@ export class OpenRide {
     ride.isRecovered = true;
     ride.recordEvent({ kind: "relaunch" });
     ride.resetSignalMonitor();
-    if (clock.getTimeMs() - entries.at(-1)!.atMs > INACTIVITY_TIMEOUT_MS)
+    if (clock.getTimeMs() - entries.at(-1)!.atMs > RECOVERY_TIMEOUT_MS)
       ride.pauseRide();
     return ride;
   }
@@ -74,7 +76,7 @@ export class OpenRide {
     if (this.status !== "paused") return this.status === "recording";
     return (
       !this.isRecovered &&
-      this.recording.getStoppedMs() <= INACTIVITY_TIMEOUT_MS
+      this.recording.getStoppedMs() <= PAUSED_TRACKING_TIMEOUT_MS
     );
   }
 

@@ -5,7 +5,7 @@ import type { TrackLines } from "./live-track";
 import type { RecordingStatus } from "./recording";
 import type { RideDraft } from "./ride-draft";
 
-export type RecorderStatus = "idle" | "starting" | RecordingStatus;
+type RecorderStatus = "idle" | "starting" | RecordingStatus;
 
 export interface RecorderState {
   status: RecorderStatus;

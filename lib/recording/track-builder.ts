@@ -9,7 +9,7 @@ import {
 } from "./motion";
 import type { RideTime } from "./ride-timeline";
 
-export interface TrackTotals {
+interface TrackTotals {
   distanceMeters: number;
   movingMs: number;
 }

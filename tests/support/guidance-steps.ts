@@ -38,7 +38,7 @@ export function createOptionAlong(path, overrides = {}) {
     maneuvers: maneuverIndices.map((index, order) => ({
       kind: kinds[index],
       street_name: path[index][3] ?? null,
-      road_type: "cycleway",
+      road_type: path[index][3] ? "quiet" : "cycleway",
       roundabout_exit: null,
       coordinate_index: index,
       distance_m:

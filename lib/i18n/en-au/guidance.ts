@@ -24,6 +24,16 @@ export const guidance = {
     busy: { label: "Busy road", phrase: "the busy road" },
     walk: { label: "Footpath", phrase: "the footpath" },
   },
+  pathAlongStreet: {
+    cycleway: {
+      label: "Path along {{street}}",
+      phrase: "the path along {{street}}",
+    },
+    walk: {
+      label: "Footpath along {{street}}",
+      phrase: "the footpath along {{street}}",
+    },
+  },
   unnamedDestination: { label: "Your destination", phrase: "your destination" },
   walkedWayLabel: "{{way}} · walk your bike",
   sentence: {

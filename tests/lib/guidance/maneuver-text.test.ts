@@ -10,6 +10,18 @@ const LEFT_TURN = {
 };
 
 test.each([
+  [
+    { road_type: "cycleway", street_name: "Pacific Highway" },
+    "Turn left onto the path along Pacific Highway",
+  ],
+  [
+    { road_type: "cycleway", street_name: "Bridge Road" },
+    "Turn left onto the path along Bridge Road",
+  ],
+  [
+    { road_type: "cycleway", street_name: "Kent Street Cycleway" },
+    "Turn left onto Kent Street Cycleway",
+  ],
   [{}, "Turn left onto O'Connell Street"],
   [{ kind: "depart" }, "Start riding on O'Connell Street"],
   [
@@ -26,7 +38,7 @@ test.each([
   ],
   [
     { kind: "depart", road_type: "walk" },
-    "Start on O'Connell Street and walk your bike",
+    "Start on the footpath along O'Connell Street and walk your bike",
   ],
   [{ kind: "arrive", road_type: "walk" }, "Arrive at your destination"],
 ])("words %j as %j", (overrides, sentence) => {

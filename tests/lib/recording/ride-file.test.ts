@@ -31,6 +31,7 @@ test.each([
 test.each([
   ["time,lat,lon\n1,2,3", "no UTF-8 header line"],
   [HEADER, "no rows"],
+  [`${HEADER}\npause,1600000000\nresume,1600000007`, "must be in milliseconds"],
   [`${HEADER}\nlap,1000,,,,`, 'line 2: event="lap"'],
   [`${HEADER}\nfix,1000,south,151.2,5,`, 'line 2: lat="south" is not a number'],
   [
