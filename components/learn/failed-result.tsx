@@ -27,7 +27,7 @@ export function FailedResult({
         <ScoreSummary result={result} />
         <MissedAnswers questions={result.missedQuestions} />
       </ReadingPage>
-      <ActionBar>
+      <ActionBar hasWideGutters>
         <ButtonRow
           primary={{ label: t("common.retry"), onPress: onRetry }}
           secondary={{ label: t("learn.result.review"), onPress: onReview }}

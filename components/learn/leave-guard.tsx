@@ -28,7 +28,10 @@ export function LeaveGuard({ subject }: LeaveGuardProps): ReactNode {
       confirm={{
         label: t("learn.leave.confirm"),
         variant: "destructive",
-        onPress: () => navigation.dispatch(blockedAction),
+        onPress: () => {
+          setBlockedAction(undefined);
+          navigation.dispatch(blockedAction);
+        },
       }}
       cancelLabel={t("learn.leave.cancel")}
       onCancel={() => setBlockedAction(undefined)}

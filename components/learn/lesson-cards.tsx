@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { ActionBar } from "@/components/ui/action-bar";
 import { ButtonRow } from "@/components/ui/button-row";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePager } from "@/hooks/use-pager";
 import type { Lesson } from "@/lib/api/types";
 
@@ -26,6 +27,7 @@ export function LessonCards({
   const { width } = useSafeAreaFrame();
   const count = lesson.cards.length;
   const { pageIndex, showPage, scrollViewProps } = usePager(count, width);
+  useAnnouncement(lesson.cards[pageIndex]?.text ?? "");
   const backButton = {
     label: t("common.back"),
     onPress: () => showPage(pageIndex - 1),
@@ -55,7 +57,7 @@ export function LessonCards({
           </View>
         ))}
       </ScrollView>
-      <ActionBar>
+      <ActionBar hasWideGutters>
         <ButtonRow
           primary={forwardButton}
           secondary={pageIndex > 0 ? backButton : undefined}

@@ -13,9 +13,6 @@ import type { Lesson } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/durations";
 import { estimateReadingSeconds } from "@/lib/learning/reading-time";
 
-const ICON_SIZE = 24;
-const TITLE_INDENT = SPACING.card + ICON_SIZE + SPACING.md;
-
 interface LessonListProps {
   lessons: readonly Lesson[];
   nextLessonId?: string;
@@ -27,9 +24,9 @@ export function LessonList({
   nextLessonId,
 }: LessonListProps): ReactNode {
   const progressByLessonId = useLessonProgress();
-  return lessons.map((lesson, index) => (
+  return lessons.map((lesson) => (
     <Fragment key={lesson.id}>
-      <Divider indent={index === 0 ? 0 : TITLE_INDENT} />
+      <Divider />
       <LessonRow
         lesson={lesson}
         isComplete={progressByLessonId.has(lesson.id)}
@@ -62,7 +59,7 @@ function LessonRow({ lesson, isComplete, isNext }: LessonRowProps): ReactNode {
     >
       <Icon
         name={isComplete ? "check-circle" : incompleteIcon}
-        size={ICON_SIZE}
+        size={24}
         color={isComplete || isNext ? "accent" : "muted"}
       />
       <AppText variant="row" style={styles.title}>

@@ -54,7 +54,7 @@ export function PassedResult({ lesson, result }: PassedResultProps): ReactNode {
           <MissedAnswers questions={result.missedQuestions} />
         </View>
       </ReadingPage>
-      <ActionBar>
+      <ActionBar hasWideGutters>
         <PassActions lesson={lesson} status={status} onRetrySave={retrySave} />
       </ActionBar>
       {status === "failed" && <LeaveGuard subject="unsavedPass" />}

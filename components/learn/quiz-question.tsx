@@ -5,6 +5,7 @@ import type { ScrollView } from "react-native";
 import { ActionBar } from "@/components/ui/action-bar";
 import { AppText } from "@/components/ui/app-text";
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { LessonQuestion } from "@/lib/api/types";
 
 import { AnswerFeedback } from "./answer-feedback";
@@ -31,6 +32,7 @@ export function QuizQuestion({
   const { t } = useTranslation();
   const pageRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  useAnnouncement(question.prompt);
   const checkButton = {
     label: t("learn.quiz.check"),
     isDisabled: selectedIndex === null,
@@ -55,7 +57,7 @@ export function QuizQuestion({
           onSelect={setSelectedIndex}
         />
       </ReadingPage>
-      <ActionBar>
+      <ActionBar hasWideGutters>
         {isAnswered ? (
           <AnswerFeedback
             question={question}

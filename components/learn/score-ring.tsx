@@ -22,10 +22,9 @@ export function ScoreRing({ result }: { result: QuizResult }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const size = useIsCompact() ? COMPACT_SIZE : REGULAR_SIZE;
-  const { correctCount, questionCount, isPassed } = result;
+  const { correctCount, questionCount } = result;
   const arcLength = CIRCUMFERENCE / questionCount - ARC_GAP;
   const startDegrees = (ARC_GAP / 2 / CIRCUMFERENCE) * 360 - 90;
-  const correctColor = isPassed ? colors.accent : colors.warning;
 
   return (
     <View
@@ -34,13 +33,18 @@ export function ScoreRing({ result }: { result: QuizResult }): ReactNode {
       aria-label={t("learn.result.score", { correctCount, questionCount })}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
+      <Svg
+        viewBox="-50 -50 100 100"
+        width={size}
+        height={size}
+        style={StyleSheet.absoluteFill}
+      >
         {Array.from({ length: questionCount }, (_, index) => (
           <Circle
             key={index}
             r={RING_RADIUS}
             fill="none"
-            stroke={index < correctCount ? correctColor : colors.divider}
+            stroke={index < correctCount ? colors.accent : colors.divider}
             strokeWidth={STROKE_WIDTH}
             strokeLinecap="round"
             strokeDasharray={[arcLength, CIRCUMFERENCE]}

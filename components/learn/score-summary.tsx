@@ -18,8 +18,16 @@ export function ScoreSummary({ result }: { result: QuizResult }): ReactNode {
   const { questionCount, scorePercent, isPassed } = result;
   const passVerdict = scorePercent === 100 ? "perfect" : "passed";
   const verdict = t(`learn.result.${isPassed ? passVerdict : "failed"}`);
-  const score = t("learn.result.scorePercent", { scorePercent });
-  useAnnouncement(`${verdict} ${score}`);
+  const details = t(
+    isPassed ? "learn.result.passedDetails" : "learn.result.failedDetails",
+    {
+      scorePercent,
+      passPercent: PASS_PERCENT,
+      requiredCount: countRequiredAnswers(questionCount),
+      questionCount,
+    },
+  );
+  useAnnouncement(`${verdict} ${details}`);
 
   return (
     <View style={styles.summary}>
@@ -27,18 +35,9 @@ export function ScoreSummary({ result }: { result: QuizResult }): ReactNode {
       <AppText role="heading" variant="pageTitle" align="center">
         {verdict}
       </AppText>
-      <View>
-        <AppText color="muted" align="center">
-          {score}
-        </AppText>
-        <AppText color="muted" align="center">
-          {t("learn.result.passMark", {
-            passPercent: PASS_PERCENT,
-            requiredCount: countRequiredAnswers(questionCount),
-            questionCount,
-          })}
-        </AppText>
-      </View>
+      <AppText color="muted" align="center">
+        {details}
+      </AppText>
     </View>
   );
 }

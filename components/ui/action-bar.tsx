@@ -5,14 +5,23 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/use-theme";
 
+interface ActionBarProps extends PropsWithChildren {
+  /** Matches the wider gutters of a reading page. */
+  hasWideGutters?: boolean;
+}
+
 /** The bar at the foot of a screen without tabs. It keeps its buttons above the home indicator. */
-export function ActionBar({ children }: PropsWithChildren): ReactNode {
+export function ActionBar({
+  hasWideGutters = false,
+  children,
+}: ActionBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View
       style={[
         styles.bar,
+        hasWideGutters && { paddingHorizontal: SPACING.xl },
         { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.md) },
       ]}
     >

@@ -1,3 +1,9 @@
+import {
+  createLessonFixture,
+  createQuestions,
+  TOPICS,
+} from "@/tests/support/lesson-fixtures";
+
 import { callApi, createRider, launchSignedIn } from "../support/account";
 import {
   answerQuiz,
@@ -15,6 +21,8 @@ import {
 } from "../support/preview";
 import { API_URL } from "../support/servers";
 import { expect, test } from "../support/test";
+
+const LESSONS_URL = `${API_URL}/lessons?*`;
 
 async function launchWithProgress(page, completedLessons) {
   const rider = await createRider(page);
@@ -104,14 +112,41 @@ test("a guest's lesson", async ({ page }) => {
   await captureScreen(page, "learn-result-guest");
 });
 
+test("long titles with no optional fields", async ({ page }) => {
+  const title = "Riding through the Woolloomooloo interchange in the wet, too";
+  const topics = [{ ...TOPICS[0], title: `Topic: ${title}` }, TOPICS[1]];
+  const lesson = createLessonFixture(title, {
+    id: "long-title",
+    questions: createQuestions(1, {
+      prompt: `${title}?`,
+      options: [`Yes. ${title}`, `No. ${title}`],
+      explanation: null,
+    }),
+  });
+  const json = { lessons: [lesson], all_lesson_ids: [lesson.id], cursor: 1 };
+  await page.route(`${API_URL}/topics`, (route) =>
+    route.fulfill({ json: topics }),
+  );
+  await page.route(LESSONS_URL, (route) => route.fulfill({ json }));
+  await page.goto("/learn");
+  await expect(page.getByText("Start here")).toBeVisible();
+  await captureScreen(page, "learn-plain-topics");
+
+  await getCourseRow(page, title).click();
+  await captureScreen(page, "learn-plain-card");
+  await readCards(page, lesson);
+  await selectAnswer(page, lesson.questions[0], { isCorrect: false });
+  await pressButton(page, "Check answer");
+  await captureScreen(page, "learn-plain-quiz");
+});
+
 test("unavailable lessons", async ({ page }) => {
-  const lessonsUrl = `${API_URL}/lessons?*`;
-  const heldRoute = new Promise((resolve) => page.route(lessonsUrl, resolve));
+  const heldRoute = new Promise((resolve) => page.route(LESSONS_URL, resolve));
   await page.goto("/learn");
   await expect(page.getByText("Loading lessons")).toBeVisible();
   await captureScreen(page, "learn-loading");
 
-  await page.route(lessonsUrl, (route) => route.abort());
+  await page.route(LESSONS_URL, (route) => route.abort());
   await (await heldRoute).abort();
   await expect(page.getByText("We couldn’t load the lessons")).toBeVisible();
   await captureScreen(page, "learn-error");
@@ -119,12 +154,12 @@ test("unavailable lessons", async ({ page }) => {
   await captureScreen(page, "learn-offline");
 
   const json = { lessons: [], all_lesson_ids: [], cursor: 0 };
-  await page.route(lessonsUrl, (route) => route.fulfill({ json }));
+  await page.route(LESSONS_URL, (route) => route.fulfill({ json }));
   await setPreviewControl(page, "Network", "Online");
   await expect(page.getByText("Lessons are on their way")).toBeVisible();
   await captureScreen(page, "learn-empty");
 
-  await page.unroute(lessonsUrl);
+  await page.unroute(LESSONS_URL);
   await page.goto("/lessons/unknown");
   await expect(page.getByText("That lesson isn’t here")).toBeVisible();
   await captureScreen(page, "learn-unknown-lesson");

@@ -14,6 +14,8 @@ export function findLessonAfter(
     .slice(startIndex)
     .concat(lessons.slice(0, startIndex))
     .filter(({ id }) => id !== current.id && !progressByLessonId.has(id));
+  // A guest's passes are not stored, so staying in the topic would cycle through it forever.
+  if (progressByLessonId.size === 0) return candidates[0];
   return (
     candidates.find(({ topic_id }) => topic_id === current.topic_id) ??
     candidates[0]

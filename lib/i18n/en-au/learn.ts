@@ -32,7 +32,7 @@ export const learn = {
     start: "Start here",
     continue: "Continue",
     complete: "Course complete",
-    completeTitle: "You know the rules. Enjoy the ride!",
+    completeTitle: "Now enjoy the ride!",
     lessonCount_one: "{{count}} short lesson on riding in NSW",
     lessonCount_other: "{{count}} short lessons on riding in NSW",
     progress_one: "{{completedCount}} of {{count}} lesson done",
@@ -88,9 +88,10 @@ export const learn = {
     failed: "Not this time",
     correct: "correct",
     score: "{{correctCount}} of {{questionCount}} correct",
-    scorePercent: "You scored {{scorePercent}}%.",
-    passMark:
-      "The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}.",
+    passedDetails:
+      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%.",
+    failedDetails:
+      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}. Have as many goes as you like.",
     missed: "Worth another look",
     review: "Read again",
     nextLesson: "Next lesson",

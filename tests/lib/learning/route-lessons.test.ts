@@ -1,0 +1,31 @@
+import { describe, expect, it } from "vitest";
+
+import { selectRouteLessons } from "@/lib/learning/route-lessons";
+
+import {
+  createLessonFixture,
+  createProgress,
+} from "../../support/lesson-fixtures";
+
+const LESSONS = [
+  createLessonFixture("Helmets"),
+  createLessonFixture("Doors", { route_features: ["bike_lane", "busy_road"] }),
+  createLessonFixture("Paths", { route_features: ["shared_path"] }),
+];
+
+function selectIds(features, completedIds = []) {
+  const progress = createProgress(completedIds);
+  return selectRouteLessons(features, LESSONS, progress).map(({ id }) => id);
+}
+
+describe("selectRouteLessons", () => {
+  it("selects a lesson once when several features match it", () => {
+    expect(selectIds(["busy_road", "bike_lane"])).toEqual(["doors"]);
+  });
+
+  it("puts completed lessons last", () => {
+    const ids = selectIds(["bike_lane", "shared_path"], ["doors"]);
+
+    expect(ids).toEqual(["paths", "doors"]);
+  });
+});

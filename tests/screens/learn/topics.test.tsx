@@ -1,0 +1,160 @@
+import { describe, expect, it } from "@jest/globals";
+import { fireEvent, screen } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
+
+import {
+  advanceTime,
+  pressControl,
+  setOnline,
+} from "../../support/account-steps";
+import {
+  createLessonFixture,
+  createTopicFixture,
+  LESSONS,
+  TOPICS,
+} from "../../support/lesson-fixtures";
+import {
+  createCourseServices,
+  recordPasses,
+  renderCourse,
+} from "../../support/lesson-steps";
+
+function queryButton(name) {
+  return screen.queryByRole("button", { name });
+}
+
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await advanceTime();
+}
+
+describe("Learn", () => {
+  it("expands only the topic of the next lesson", async () => {
+    await renderCourse("/learn");
+
+    expect(queryButton("Helmets, Up next")).toBeVisible();
+    expect(queryButton(/^Lanes/)).toBeNull();
+  });
+
+  it("opens a lesson of another topic", async () => {
+    await renderCourse("/learn");
+
+    await pressControl("Roads, 2 lessons · 2 min");
+    await pressControl("Signals, 1 min");
+
+    expect(screen).toHavePathname("/lessons/signals");
+  });
+
+  it("collapses an expanded topic", async () => {
+    await renderCourse("/learn");
+
+    await pressControl(/^Gear, /);
+
+    expect(queryButton("Helmets, Up next")).toBeNull();
+  });
+
+  it("ticks a completed lesson", async () => {
+    await recordPasses(await renderCourse("/learn"), ["helmets"]);
+
+    expect(queryButton("Helmets, Done")).toBeVisible();
+    expect(queryButton("Gear, 1 of 2 done")).toBeVisible();
+  });
+
+  it("continues after the last completed lesson", async () => {
+    await recordPasses(await renderCourse("/learn"), ["lanes"]);
+
+    await pressControl("Continue: Signals, 1 of 4 lessons done");
+
+    expect(screen).toHavePathname("/lessons/signals");
+  });
+
+  it("says when the whole course is complete", async () => {
+    const lessonIds = LESSONS.map(({ id }) => id);
+
+    await recordPasses(await renderCourse("/learn"), lessonIds);
+
+    expect(screen.getByText("Course complete")).toBeVisible();
+  });
+
+  it("shows a topic with no lessons as coming soon", async () => {
+    const topics = [...TOPICS, createTopicFixture("Touring")];
+
+    await renderCourse("/learn", {
+      services: createCourseServices({ topics }),
+    });
+
+    expect(screen.getByText("Lessons coming soon")).toBeVisible();
+  });
+
+  it("shows a new lesson after a pull to refresh", async () => {
+    const { services } = await renderCourse("/learn");
+    services.http.lessons = [...LESSONS, createLessonFixture("Locks")];
+
+    await pullToRefresh();
+
+    expect(queryButton("Locks, 1 min")).toBeVisible();
+  });
+
+  it("keeps the lessons when a refresh fails", async () => {
+    const { services } = await renderCourse("/learn");
+    services.http.failRequests("GET /lessons", "unreachable");
+
+    await pullToRefresh();
+
+    expect(screen.getByText("We couldn’t check for new lessons")).toBeVisible();
+    expect(queryButton("Helmets, Up next")).toBeVisible();
+  });
+});
+
+describe("Learn on the first launch", () => {
+  async function launchGuest(configureServices) {
+    const services = createCourseServices();
+    configureServices(services);
+    await renderCourse("/learn", { services, isGuest: true });
+    return services;
+  }
+
+  it("shows that the lessons are loading", async () => {
+    await launchGuest(({ http }) => http.holdResponses("GET /lessons"));
+
+    expect(screen.getByText("Loading lessons")).toBeVisible();
+  });
+
+  it("offers a retry with no connection", async () => {
+    await launchGuest(({ connectivity }) => connectivity.setValue(false));
+
+    expect(screen.getByText("You're offline")).toBeVisible();
+    expect(queryButton("Try again")).toBeEnabled();
+  });
+
+  it("loads the lessons by itself when the connection returns", async () => {
+    const services = await launchGuest(({ connectivity }) =>
+      connectivity.setValue(false),
+    );
+
+    await setOnline(services, true);
+
+    expect(queryButton("Helmets, Up next")).toBeVisible();
+  });
+
+  it("loads the lessons on a retry after a server error", async () => {
+    await launchGuest(({ http }) =>
+      http.failRequests(
+        "GET /topics",
+        { status: 503, code: "service_unavailable" },
+        { count: 1 },
+      ),
+    );
+    expect(screen.getByText("We couldn’t load the lessons")).toBeVisible();
+
+    await pressControl("Try again");
+
+    expect(queryButton("Helmets, Up next")).toBeVisible();
+  });
+
+  it("says so if the server has no lessons", async () => {
+    await launchGuest(({ http }) => (http.lessons = []));
+
+    expect(screen.getByText("Lessons are on their way")).toBeVisible();
+  });
+});
