@@ -16,7 +16,7 @@ export function LiveMetrics(): ReactNode {
 
   return (
     <MetricRow
-      minColumnWidth="29%"
+      isDense
       metrics={[
         { label: t("record.time"), value: formatTimer(elapsedSeconds) },
         {

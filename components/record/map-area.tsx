@@ -13,7 +13,7 @@ import { RideMap } from "./ride-map";
 interface MapAreaProps {
   /** The panel beside the map's buttons. */
   banner: ReactNode;
-  /** Panels below the banner. They scroll if they do not fit. */
+  /** During a ride these precede the banner, so that large text cannot push a warning out of view. */
   notices: ReactNode;
   isLocked: boolean;
 }
@@ -44,6 +44,7 @@ export function MapArea({
         style={[styles.scroll, { marginTop: topInset }]}
         contentContainerStyle={styles.panels}
       >
+        {isRiding && notices}
         <View style={styles.bannerRow}>
           <View style={styles.banner}>{banner}</View>
           {!isLocked && (
@@ -52,7 +53,7 @@ export function MapArea({
             </View>
           )}
         </View>
-        {notices}
+        {!isRiding && notices}
       </ScrollView>
     </View>
   );

@@ -13,14 +13,14 @@ export interface Metric extends Pick<FigureProps, "value" | "unit"> {
 
 interface MetricRowProps {
   metrics: readonly Metric[];
-  /** A lower value keeps large text in one row, with unequal columns. */
-  minColumnWidth?: `${number}%`;
+  /** Lets large text take unequal columns before it wraps. */
+  isDense?: boolean;
 }
 
 /** Labelled figures in centred columns. Columns wrap when large text does not fit. */
 export function MetricRow({
   metrics,
-  minColumnWidth = "33%",
+  isDense = false,
 }: MetricRowProps): ReactNode {
   const styles = useStyles();
   return (
@@ -30,9 +30,14 @@ export function MetricRow({
           key={label}
           accessible
           aria-label={[label, value, unit].join(" ").trim()}
-          style={[styles.column, { minWidth: minColumnWidth }]}
+          style={[styles.column, !isDense && styles.equalColumn]}
         >
-          <AppText variant="label" color="muted" align="center">
+          <AppText
+            variant="label"
+            color="muted"
+            align="center"
+            style={isDense && styles.denseLabel}
+          >
             {label}
           </AppText>
           <Figure value={value} unit={unit} align="center" />
@@ -58,4 +63,7 @@ const useStyles = createStylesHook((colors) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.divider,
   },
+  equalColumn: { minWidth: "33%" },
+  // As wide as a typical figure, so that columns are equal at the default text size.
+  denseLabel: { minWidth: 78 },
 }));

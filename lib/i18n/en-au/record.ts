@@ -69,17 +69,17 @@ export const record = {
     denied: {
       title: "We can’t find you yet",
       message:
-        "Allow location in Settings so Wattleway can map your ride and measure how far you go.",
+        "Allow location in Settings so Wattleway can map and measure your ride.",
     },
     approximate: {
-      title: "We need a closer look",
+      title: "We need your exact location",
       message:
-        "An approximate location can be kilometres out. Switch on precise location in Settings to record a ride.",
+        "Yours is only approximate. Switch on precise location in Settings to record.",
     },
     "switched-off": {
       title: "Switch on location",
       message:
-        "Location is off for the whole phone. Switch it on in Settings so Wattleway can map your ride.",
+        "It’s off for the whole phone. Switch it on in Settings to record a ride.",
     },
   },
   whileUsing: {
