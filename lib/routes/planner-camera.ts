@@ -50,10 +50,11 @@ export class PlannerCamera {
 
   private followPlanner(state: PlannerState, previous: PlannerState): void {
     if (state.search?.status === "found") {
-      const isNewSelection =
-        state.search !== previous.search ||
-        state.chosenOptionId !== previous.chosenOptionId;
-      if (isNewSelection) this.recenterMap();
+      const isChoiceAfterPan =
+        state.chosenOptionId !== previous.chosenOptionId &&
+        this.store.getState().camera === null;
+      if (state.search !== previous.search || isChoiceAfterPan)
+        this.recenterMap();
     } else if (state.isFormOpen) {
       this.showChangedPlace(state, previous);
     } else if (previous.isFormOpen) {

@@ -7,12 +7,14 @@ import type { MapLine } from "@/lib/map/map-view-props";
 
 import { ROAD_COLORS } from "./road-mix";
 
-const SIMPLIFY_TOLERANCE_METERS = 2;
+const MIN_TOLERANCE_METERS = 2;
+// 10 m for a 1,000 km route, which would otherwise send tens of thousands of vertices to the native map.
+const TOLERANCE_SHARE_OF_LENGTH = 1e-5;
 const SELECTED_WIDTHS = { line: 5, casing: 9 };
 const UNSELECTED_WIDTHS = { line: 3.5, casing: 6.5 };
 
 /** An option's geometry, simplified for drawing. */
-export interface RouteShape {
+interface RouteShape {
   optionId: string;
   points: LatLon[];
   segments: { roadType: RoadType; points: LatLon[] }[];
@@ -20,11 +22,15 @@ export interface RouteShape {
 
 export function createRouteShape(option: RouteOption): RouteShape {
   const vertices = option.geometry.coordinates.map(toLatLon);
+  const toleranceMeters = Math.max(
+    MIN_TOLERANCE_METERS,
+    option.distance_m * TOLERANCE_SHARE_OF_LENGTH,
+  );
   const segments = option.road_segments.map((segment) => ({
     roadType: segment.road_type,
     points: simplifyLine(
       vertices.slice(segment.start_index, segment.end_index + 1),
-      SIMPLIFY_TOLERANCE_METERS,
+      toleranceMeters,
     ),
   }));
   const points = segments.flatMap((segment, index) =>
