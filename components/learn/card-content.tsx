@@ -17,7 +17,7 @@ const TAGS_BY_KIND = {
 
 export function CardContent({ card }: { card: LessonCard }): ReactNode {
   const { t } = useTranslation();
-  const headingVariant = useIsCompact() ? "sheetTitle" : "pageTitle";
+  const isCompact = useIsCompact();
   const paragraphs = card.text.trim().split(/\s*\n\s*\n\s*/);
 
   return (
@@ -33,12 +33,15 @@ export function CardContent({ card }: { card: LessonCard }): ReactNode {
           </View>
         )}
         {card.heading !== null && (
-          <AppText role="heading" variant={headingVariant}>
+          <AppText
+            role="heading"
+            variant={isCompact ? "sheetTitle" : "pageTitle"}
+          >
             {card.heading}
           </AppText>
         )}
         {paragraphs.map((paragraph, index) => (
-          <AppText key={index} variant="reading">
+          <AppText key={index} variant={isCompact ? "body" : "reading"}>
             {paragraph}
           </AppText>
         ))}

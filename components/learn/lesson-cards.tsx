@@ -47,6 +47,7 @@ export function LessonCards({
         {lesson.cards.map((card, index) => (
           <View
             key={index}
+            collapsable={false}
             aria-hidden={index !== pageIndex}
             style={[styles.page, { width }]}
           >

@@ -10,6 +10,8 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import type { TopicOutline } from "@/lib/learning/topic-outline";
 
 const THUMBNAIL_SIZE = 72;
+/** Above this font scale, a long word no longer fits beside the thumbnail. */
+const MAX_TITLE_SCALE = 1.6;
 
 interface TopicSummaryProps extends PropsWithChildren {
   outline: TopicOutline;
@@ -34,7 +36,9 @@ export function TopicSummary({
         />
       )}
       <View style={styles.texts}>
-        <AppText variant="section">{topic.title}</AppText>
+        <AppText variant="section" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {topic.title}
+        </AppText>
         <View style={styles.status}>
           {isComplete && <Icon name="check-circle" size={16} color="accent" />}
           <AppText

@@ -88,10 +88,9 @@ export const learn = {
     failed: "Not this time",
     correct: "correct",
     score: "{{correctCount}} of {{questionCount}} correct",
-    passedDetails:
-      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%.",
+    passedDetails: "You scored {{scorePercent}}% · Pass mark {{passPercent}}%",
     failedDetails:
-      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}. Have as many goes as you like.",
+      "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}.",
     missed: "Worth another look",
     review: "Read again",
     nextLesson: "Next lesson",

@@ -13,7 +13,6 @@ import {
 } from "../../support/lesson-fixtures";
 import { createCourseServices, renderCourse } from "../../support/lesson-steps";
 
-/** The frame of react-native-safe-area-context in Jest. */
 const WINDOW_WIDTH = 320;
 
 const LESSON = createLessonFixture("Helmets", {
@@ -26,9 +25,16 @@ const LESSON = createLessonFixture("Helmets", {
   facts_date: "2027-01-08",
 });
 
-function renderLesson() {
+async function renderLesson() {
   const services = createCourseServices({ lessons: [LESSON] });
-  return renderCourse("/lessons/helmets", { services, isGuest: true });
+  await renderCourse("/lessons/helmets", { services, isGuest: true });
+  // The window has no size until the safe-area provider receives this event.
+  fireEvent(screen.getByTestId("lesson-cards"), "insetsChange", {
+    nativeEvent: {
+      frame: { x: 0, y: 0, width: WINDOW_WIDTH, height: 568 },
+      insets: { top: 20, right: 0, bottom: 0, left: 0 },
+    },
+  });
 }
 
 function swipeToPage(pagePosition) {
