@@ -7,9 +7,8 @@ from typing import Annotated
 import typer
 
 from wattleway.api import create_api
-from wattleway.core.database import create_database_engine
 from wattleway.core.settings import SERVER_DIRECTORY, DatabaseSettings, load_settings
-from wattleway.database_setup import migrate_and_seed
+from wattleway.database_setup import create_engine_or_exit, migrate_and_seed
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
@@ -19,7 +18,7 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 @cli.command("migrate")
 def migrate_database() -> None:
     """Migrate the database at DATABASE_URL, and seed the bundled content."""
-    migrate_and_seed(create_database_engine(load_settings(DatabaseSettings).database_url))
+    migrate_and_seed(create_engine_or_exit(load_settings(DatabaseSettings).database_url))
     typer.echo("The database is migrated and seeded.")
 
 

@@ -19,7 +19,9 @@ from wattleway.auth.platform_verifier import (
 from wattleway.auth.schemas import PlatformProvider
 from wattleway.auth.smtp_mail_sender import SmtpMailSender, SmtpSettings
 from wattleway.core.logs import RedactingFormatter, create_log_config
+from wattleway.core.migrations import has_pending_migrations
 from wattleway.core.settings import Settings, load_settings
+from wattleway.database_setup import create_engine_or_exit
 from wattleway.routing.network_file import RoadNetworkError, load_road_network
 from wattleway.routing.service import load_routing_service
 
@@ -56,14 +58,21 @@ def create_production_app() -> FastAPI:
     return create_app(settings, SmtpMailSender(settings), verifier, routing_service)
 
 
-def run_server() -> None:
-    # Checked here, so that a misconfiguration gives one message instead of a traceback per worker.
-    settings = load_settings(ProductionSettings)
+def check_deployment(settings: ProductionSettings) -> None:
+    """Exit with one message for a fault that would otherwise give a traceback in each worker."""
+    engine = create_engine_or_exit(settings.database_url)
+    if has_pending_migrations(engine):
+        sys.exit("The database has pending migrations; run `python -m wattleway.cli migrate`")
+    engine.dispose()
     try:
         load_road_network(settings.road_network_directory)
     except RoadNetworkError as error:
         sys.exit(str(error))
 
+
+def run_server() -> None:
+    settings = load_settings(ProductionSettings)
+    check_deployment(settings)
     uvicorn.run(
         "wattleway.main:create_production_app",
         factory=True,

@@ -5,10 +5,15 @@ import subprocess
 import sys
 from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import pytest
 
-from dev.databases import create_temporary_database
+from dev.databases import (
+    connect_to_maintenance_database,
+    create_temporary_database,
+    replace_database_name,
+)
 from dev.server_process import create_http_client, find_free_port, run_server_process
 from tests.auth.smtp_server import SmtpServer, write_self_signed_certificate
 from tests.helpers import get_error, serve_in_thread, wait_until
@@ -130,6 +135,38 @@ def test_misconfigured_server_exits_with_the_cause(environment, overrides, expec
     assert result.returncode == 1
     assert expected_text in result.stderr
     assert "Traceback" not in result.stderr
+
+
+def test_server_exits_when_the_database_is_not_migrated(environment, database_url):
+    with create_temporary_database(database_url, "wattleway_test") as url:
+        result = run_module(environment | {"DATABASE_URL": url}, "wattleway.main")
+
+    assert result.returncode == 1
+    assert "run `python -m wattleway.cli migrate`" in result.stderr
+
+
+def test_migration_of_a_missing_database_exits_with_the_cause(database_url):
+    variables = {"DATABASE_URL": replace_database_name(database_url, "wattleway_missing")}
+
+    result = run_module(variables, "wattleway.cli", "migrate")
+
+    assert result.stderr.startswith("Cannot connect to DATABASE_URL")
+    assert "wattleway_missing" in result.stderr
+
+
+@pytest.fixture
+def latin1_database_url(database_url):
+    name = f"wattleway_test_{uuid4().hex}"
+    with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(f"CREATE DATABASE {name} ENCODING LATIN1 LOCALE 'C' TEMPLATE template0")
+        yield replace_database_name(database_url, name)
+        connection.execute(f"DROP DATABASE {name}")
+
+
+def test_migration_refuses_a_database_that_is_not_utf8(latin1_database_url):
+    result = run_module({"DATABASE_URL": latin1_database_url}, "wattleway.cli", "migrate")
+
+    assert "must have encoding UTF8, not LATIN1" in result.stderr
 
 
 def test_code_sent_by_smtp_signs_a_rider_in(server, rider_headers):

@@ -42,5 +42,5 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
         # Several times faster than the json module on tracks.
         json_serializer=to_json,
         json_deserializer=from_json,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
     )
