@@ -186,6 +186,21 @@ END $$;
 
 -- Images
 
+-- react-native-svg throws in native code on invalid path data. With each number reduced to "0",
+-- the second pattern counts the arguments of each command. An arc's flags need no separator, so its
+-- seven arguments can look like five numbers.
+CREATE FUNCTION content_rules.require_path_data(path_data text, subject text)
+RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  number_pattern text := '[-+]?(\d+\.?\d*|\.\d+)([eE][-+]?\d+)?\s*,?';
+  path_pattern text := '^(?=m|$)([mlt](00)+|[hv]0+|[qs](0{4})+|c(0{6})+|a0{5,}|z)*$';
+BEGIN
+  PERFORM content_rules.require(
+    regexp_replace(regexp_replace(path_data, number_pattern, '0', 'g'), '\s', '', 'g')
+      ~* path_pattern,
+    subject, concat('invalid path data, starting "', left(path_data, 40), '"'));
+END $$;
+
 CREATE FUNCTION content_rules.validate_image() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   subject text := concat('image ', NEW.name);
@@ -205,11 +220,16 @@ BEGIN
   ELSE
     PERFORM content_rules.require(encode(NEW.data, 'escape') ~ '<svg\s[^>]*viewBox\s*=', subject,
       'data is not an SVG file with a viewBox');
-    svg := convert_from(NEW.data, 'UTF8');
+    -- A saved file can start with a byte order mark, and pasted text with a line break.
+    svg := ltrim(convert_from(NEW.data, 'UTF8'), E'\uFEFF \t\r\n');
+    NEW.data := convert_to(svg, 'UTF8');
     PERFORM content_rules.require(xml_is_well_formed_document(svg), subject,
       'data is not well-formed XML');
     PERFORM content_rules.require(svg !~* 'href\s*=\s*["''](?!#|data[:])', subject,
       'an href must not refer to another file or host');
+    PERFORM content_rules.require_path_data(coalesce(d, 'M' || points), subject)
+      FROM XMLTABLE('//*[@d or @points != ""]' PASSING XMLPARSE(DOCUMENT svg)
+        COLUMNS d text PATH '@d', points text PATH '@points');
   END IF;
   RETURN NEW;
 END $$;

@@ -167,6 +167,50 @@ def test_malformed_image_is_rejected(session, overrides, message):
         insert_image(session, **overrides)
 
 
+def create_svg(element):
+    return SVG.replace(b"<circle", f"{element}<circle".encode())
+
+
+@pytest.mark.parametrize(
+    "element",
+    [
+        pytest.param('<path d="L1 1"/>', id="no initial move"),
+        pytest.param('<path d="M1 1 C2 2 3 3"/>', id="missing arguments"),
+        pytest.param('<path d="M1 1 LNaN 2"/>', id="not a number"),
+        pytest.param('<path d="M1,,1"/>', id="two commas"),
+        pytest.param('<path d="M1 1h2z 3"/>', id="number after close"),
+        pytest.param('<polygon points="1,1 2,2 3"/>', id="odd coordinate count"),
+    ],
+)
+def test_svg_with_invalid_path_data_is_rejected(session, element):
+    with expect_rejection("image bell.svg: invalid path data"):
+        insert_image(session, data=create_svg(element))
+
+
+@pytest.mark.parametrize(
+    "element",
+    [
+        pytest.param('<path d="m.5.5-1e-3+2a1 1 0 011 1Z"/>', id="minified"),
+        pytest.param('<path d=" M 1,1&#10;\tQ 2 , 2 3,3 T 4,4 "/>', id="whitespace"),
+        pytest.param('<path d=""/>', id="empty"),
+        pytest.param('<polyline points="1,1 2,2"/>', id="points"),
+    ],
+)
+def test_svg_with_valid_path_data_is_served(client, session, element):
+    insert_image(session, data=create_svg(element))
+
+    assert client.get(IMAGE_URL).content == create_svg(element)
+
+
+@pytest.mark.parametrize("prefix", ["\ufeff", "\r\n"], ids=["byte order mark", "line break"])
+def test_prefix_before_the_xml_declaration_is_removed(client, session, prefix):
+    document = b'<?xml version="1.0" encoding="UTF-8"?>' + SVG
+
+    insert_image(session, data=prefix.encode() + document)
+
+    assert client.get(IMAGE_URL).content == document
+
+
 @pytest.mark.parametrize("statement", ["DELETE FROM images", "UPDATE images SET name = 'horn.svg'"])
 def test_image_in_use_cannot_be_deleted_or_renamed(session, statement):
     insert_image(session)
