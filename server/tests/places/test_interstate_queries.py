@@ -13,6 +13,10 @@ from wattleway.core.errors import OutsideNswError
         "Melbourne Airport",
         "King Street Melbourne",
         "Flinders Street Station, Melbourne",
+        "Melborne",
+        "Federation Square Melborne",
+        "Canbera",
+        "goldcoast",
         "Canberra",
         "Perth",
         "Gold Coast",
@@ -27,7 +31,15 @@ def test_interstate_query_is_refused(indexed_session, query):
 
 
 @pytest.mark.parametrize(
-    "query", ["Melbourne Street", "melbourne s", "5 Melbourne St", "Melbourne St, Sydney"]
+    "query",
+    [
+        "Melbourne Street",
+        "Melborne Street",
+        "melbourn",
+        "melbourne s",
+        "5 Melbourne St",
+        "Melbourne St, Sydney",
+    ],
 )
 def test_nsw_street_named_after_an_interstate_city_is_found(indexed_session, query):
     assert "Melbourne Street" in find_names(indexed_session, query)

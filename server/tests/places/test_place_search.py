@@ -56,6 +56,11 @@ def test_typed_suburb_outranks_distance(indexed_session, query):
     assert (place.name, place.suburb) == ("King Street", "Newtown")
 
 
+@pytest.mark.parametrize("suffix", ["near me", "nearby"])
+def test_proximity_suffix_does_not_change_the_suggestions(indexed_session, suffix):
+    assert find_names(indexed_session, f"park {suffix}") == find_names(indexed_session, "park")
+
+
 def test_neighbouring_suburb_finds_the_place(indexed_session):
     assert find_names(indexed_session, "lumiere erskineville")[0] == "Café Lumière"
 

@@ -60,6 +60,3 @@ def create_client_limiter(get_limit: Callable[[Settings], RateLimit]) -> Callabl
 limit_route_searches = create_client_limiter(
     lambda settings: RateLimit("route_search", settings.route_searches_per_client_per_minute)
 )
-limit_place_searches = create_client_limiter(
-    lambda settings: RateLimit("place_search", settings.place_searches_per_client_per_minute)
-)

@@ -2,13 +2,18 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from wattleway.core.dependencies import SessionDep, limit_place_searches
+from wattleway.core.dependencies import SessionDep, create_client_limiter
 from wattleway.core.errors import describe_errors
 from wattleway.core.geo import parse_coordinate
+from wattleway.core.rate_limits import RateLimit
 from wattleway.places import service
 from wattleway.places.schemas import PlaceSuggestion
 
 MAX_QUERY_LENGTH = 120
+
+limit_place_searches = create_client_limiter(
+    lambda settings: RateLimit("place_search", settings.place_searches_per_client_per_minute)
+)
 
 router = APIRouter(
     tags=["places"], dependencies=[Depends(limit_place_searches)], responses=describe_errors(429)

@@ -7,7 +7,7 @@ from wattleway.core.geo import Coordinate, is_in_nsw_bounding_box
 from wattleway.places.schemas import PlaceSuggestion
 from wattleway.places.search.candidates import find_full_matches, find_partial_matches
 from wattleway.places.search.interpretations import list_interpretations
-from wattleway.places.search.interstate import is_interstate_query
+from wattleway.places.search.interstate import correct_city_name, is_interstate_query
 from wattleway.places.search.ranking import score_candidate, select_suggestions
 from wattleway.places.text import split_words
 
@@ -31,7 +31,7 @@ def search_places(
         for interpretation in interpretations
         for candidate in find_full_matches(session, interpretation, near)
     ]
-    if is_interstate_query(words, results):
+    if is_interstate_query([correct_city_name(session, word) for word in words], results):
         raise OutsideNswError
     if all(result.match_cost > MAX_GOOD_MATCH_COST for result in results):
         results += [

@@ -54,13 +54,15 @@ ABBREVIATIONS = {
 # Apostrophes (straight, curly, modifier and backtick) and combining accents.
 _DELETED_CHARACTERS = re.compile("['`\u2018\u2019\u02bc\u0300-\u036f]")
 _STATE_NAME = re.compile(r"\b(new\W+south\W+wales|n\.s\.w)\b")
+# Every search already ranks by distance, and "me" would match "Merrylands".
+_PROXIMITY_SUFFIX = re.compile(r"\s(near\s+me|nearby)\W*$")
 _WORD = re.compile(r"[^\W_]+")
 
 
 def split_words(text: str) -> list[str]:
     """Return lower-case alphanumeric words. Stop words stay only when there is no other word."""
     folded_text = _DELETED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
-    words = _WORD.findall(_STATE_NAME.sub("nsw", folded_text))
+    words = _WORD.findall(_STATE_NAME.sub("nsw", _PROXIMITY_SUFFIX.sub("", folded_text)))
     return [word for word in words if word not in STOP_WORDS] or words
 
 

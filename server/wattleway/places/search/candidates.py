@@ -1,5 +1,6 @@
 """Fetches the places that could match a query. `ranking.py` then scores each of them."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from sqlalchemy import TextClause, text
@@ -86,9 +87,14 @@ PARTIAL_SEARCH = _select_best("""
     WHERE search_names && :phrases
         AND (kind IN ('suburb', 'town') OR search_names && :multiword_phrases)
 """)
-PLACE_COUNT = text("""
-    SELECT sum(place_count) FROM place_words
-    WHERE word = ANY(:words) OR word BETWEEN :range_start AND :range_end
+PLACE_COUNTS = text("""
+    SELECT (
+        SELECT coalesce(sum(place_count), 0) FROM place_words
+        WHERE word = ANY(string_to_array(words, ' ')) OR word BETWEEN range_start AND range_end
+    )
+    FROM unnest(CAST(:words AS text[]), CAST(:range_starts AS text[]), CAST(:range_ends AS text[]))
+        WITH ORDINALITY AS terms(words, range_start, range_end)
+    ORDER BY ordinality
 """)
 
 
@@ -99,7 +105,7 @@ def find_full_matches(
     terms = interpretation.terms
     if len(terms) > MAX_FULL_MATCH_TERM_COUNT:
         return []
-    place_counts = [_count_places(session, term) for term in terms]
+    place_counts = _count_places(session, terms)
     if not all(place_counts):
         return []
     name_clauses = [_format_clause(term, "", term.is_prefix) for term in terms]
@@ -130,14 +136,14 @@ def find_partial_matches(
     return [Candidate(*row) for row in session.execute(PARTIAL_SEARCH, parameters)]
 
 
-def _count_places(session: Session, term: Term) -> int:
-    """Return an upper bound on the number of places that `term` matches."""
+def _count_places(session: Session, terms: Sequence[Term]) -> Sequence[int]:
+    """Return, for each of `terms`, an upper bound on the number of places that it matches."""
     parameters = {
-        "words": list(term.word_costs),
-        "range_start": term.text,
-        "range_end": term.text + LAST_CODE_POINT if term.is_prefix else term.text,
+        "words": [" ".join(term.word_costs) for term in terms],
+        "range_starts": [term.text for term in terms],
+        "range_ends": [term.text + (LAST_CODE_POINT if term.is_prefix else "") for term in terms],
     }
-    return session.scalar(PLACE_COUNT, parameters) or 0
+    return session.scalars(PLACE_COUNTS, parameters).all()
 
 
 def _build_parameters(interpretation: Interpretation, near: Coordinate | None) -> dict[str, object]:

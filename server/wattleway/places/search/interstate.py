@@ -4,13 +4,20 @@ from collections.abc import Sequence
 from functools import cache
 from typing import NamedTuple
 
+from rapidfuzz.distance import OSA
+from sqlalchemy.orm import Session
+
 from wattleway.places.localities import NSW, list_australian_localities, list_nsw_localities
 from wattleway.places.schemas import PlaceKind
 from wattleway.places.search.interpretations import strip_optional_suffix
 from wattleway.places.search.ranking import Result
+from wattleway.places.search.spelling import is_indexed_prefix
 from wattleway.places.text import list_phrases, normalize_name
 
 MIN_CITY_POPULATION = 10_000
+# A word one edit from a smaller city, or from a shorter name, is as likely a misspelt NSW name.
+MIN_CORRECTED_CITY_POPULATION = 100_000
+MIN_CORRECTED_CITY_NAME_LENGTH = 6
 # What people write after a locality to say which state it is in.
 STATE_QUALIFIERS = {
     "ACT": ("act", "australian capital territory", "canberra"),
@@ -29,6 +36,14 @@ class _Names(NamedTuple):
     interstate_cities: set[str]
     # Each interstate locality followed by its state: "richmond vic", "richmond victoria".
     qualified_localities: set[str]
+
+
+def correct_city_name(session: Session, word: str) -> str:
+    """Return the major interstate city that `word` misspells, or else `word`."""
+    for city in _list_correctable_cities():
+        if OSA.distance(word, city) == 1 and not is_indexed_prefix(session, word):
+            return city
+    return word
 
 
 def is_interstate_query(words: Sequence[str], full_matches: Sequence[Result]) -> bool:
@@ -63,6 +78,17 @@ def _is_named_in_query(result: Result, phrases: set[str], city_word_count: int) 
     return result.leading_word_count > city_word_count or (
         is_locality and result.candidate.search_names[0] in phrases
     )
+
+
+@cache
+def _list_correctable_cities() -> list[str]:
+    return [
+        normalize_name(locality.name)
+        for locality in list_australian_localities()
+        if locality.state != NSW
+        and locality.population >= MIN_CORRECTED_CITY_POPULATION
+        and len(locality.name) >= MIN_CORRECTED_CITY_NAME_LENGTH
+    ]
 
 
 @cache

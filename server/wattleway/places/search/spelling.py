@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from wattleway.places.models import PlaceWord
@@ -58,6 +58,11 @@ def find_respacings(session: Session, words: Sequence[str]) -> list[list[str]]:
         if (place_count := min(place_counts.get(word, 0) for word in replacement))
     ]
     return [respacing for _, respacing in sorted(respacings, reverse=True)[:MAX_RESPACING_COUNT]]
+
+
+def is_indexed_prefix(session: Session, word: str) -> bool:
+    """Return whether `word` is a word of the index, or the start of one."""
+    return bool(session.scalar(select(exists().where(PlaceWord.word.startswith(word)))))
 
 
 def _get_place_counts(session: Session, words: Sequence[str]) -> dict[str, int]:
