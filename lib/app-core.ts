@@ -67,7 +67,13 @@ export function createAppCore(services: DeviceServices): AppCore {
   session.subscribeToRider((rider) => {
     if (rider) return () => void routeAttachment.detachRoute();
   });
-  const recorder = new Recorder({ services, session, routeAttachment, usage });
+  const recorder = new Recorder({
+    services,
+    deviceStatus,
+    session,
+    routeAttachment,
+    usage,
+  });
   startRideWatchdog(recorder, location, deviceStatus);
   const guidance = new Guidance({
     services,

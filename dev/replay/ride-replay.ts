@@ -52,15 +52,17 @@ export async function launchReplay(
     location: new FakeLocationService(),
     secureStore: new FakeKeyValueStore(),
   };
+  const deviceStatus = createDeviceStatusStore(services);
   const session = new SessionManager({
     services,
     api,
     sendRequest,
-    deviceStatus: createDeviceStatusStore(services),
+    deviceStatus,
   });
   await session.signInWithEmailCode("replay@example.com", "");
   const recorder = new Recorder({
     services,
+    deviceStatus,
     session,
     routeAttachment: new RouteAttachment(services.fileStore),
     usage: { countEvent: () => {} },

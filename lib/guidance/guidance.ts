@@ -37,10 +37,23 @@ interface ActiveRoute {
   route: AttachedRoute;
   tracker: RouteTracker;
   announcer: RouteAnnouncer;
+  /** The time since Start of the first fix that `tracker` has followed. */
+  firstMotionMs?: number;
 }
 
 const AUTO_REROUTE_DELAY_MS = 20_000;
 const PROGRESS_SAVE_INTERVAL_METERS = 100;
+// With no screen, Android restarts the runtime every few seconds, and each one would start the same prompt.
+const RECOVERY_SPEECH_DELAY_MS = 10_000;
+
+function createActiveRoute(
+  route: AttachedRoute,
+  storedProgressMeters: number | null,
+): ActiveRoute {
+  const tracker = new RouteTracker(route.option, storedProgressMeters);
+  const announcer = new RouteAnnouncer(route, tracker.getProgress().status);
+  return { route, tracker, announcer };
+}
 
 /** Guides a ride along the attached route. Fixes drive it, so it needs no screen and no timer. */
 export class Guidance {
@@ -53,19 +66,13 @@ export class Guidance {
   private autoRerouteAtMs: number | null = null;
 
   constructor(private readonly dependencies: GuidanceDependencies) {
-    const { recorder, routeAttachment, services, session, settings } =
-      dependencies;
+    const { recorder, routeAttachment, services, settings } = dependencies;
     recorder.store.subscribe(() => this.updateActiveRoute());
     routeAttachment.store.subscribe(() => this.updateActiveRoute());
     recorder.subscribeToMotion((motions) => this.followMotions(motions));
     settings.subscribe(({ isVoiceEnabled }, previous) => {
       if (previous.isVoiceEnabled && !isVoiceEnabled)
         services.speech.stopSpeaking();
-    });
-    // The next person to use the phone must not see where the previous rider was going.
-    session.store.subscribe(({ rider }, previous) => {
-      if (previous.rider && rider !== previous.rider)
-        void routeAttachment.detachRoute();
     });
   }
 
@@ -113,11 +120,7 @@ export class Guidance {
     const progressMeters = recorder.store.getState().isRecovered
       ? routeAttachment.getStoredProgressMeters()
       : null;
-    this.activeRoute = route && {
-      route,
-      tracker: new RouteTracker(route.option, progressMeters),
-      announcer: new RouteAnnouncer(route),
-    };
+    this.activeRoute = route && createActiveRoute(route, progressMeters);
     this.autoRerouteAtMs = null;
     this.store.setState({
       progress: this.activeRoute?.tracker.getProgress() ?? null,
@@ -129,22 +132,38 @@ export class Guidance {
   private followMotions(motions: readonly RiderMotion[]): void {
     const lastMotion = motions.at(-1);
     if (!this.activeRoute || !lastMotion) return;
-    const { tracker, announcer } = this.activeRoute;
+    const { tracker } = this.activeRoute;
     for (const motion of motions) tracker.addMotion(motion);
 
     const progress = tracker.getProgress();
     this.publishProgress(progress);
-    const { rider } = this.dependencies.session.store.getState();
-    const units = rider?.profile.store.getState().profile.units ?? "km";
-    const announcement = announcer.takeAnnouncement(
-      progress,
-      lastMotion.speedKmh,
-      units,
-    );
-    if (announcement) this.speakText(announcement);
+    this.announceProgress(this.activeRoute, progress, lastMotion);
 
     if (progress.status === "off-route") this.rerouteWhenDue(lastMotion);
     else this.autoRerouteAtMs = null;
+  }
+
+  private announceProgress(
+    activeRoute: ActiveRoute,
+    progress: RouteProgress,
+    { timeOffsetMs, speedKmh }: RiderMotion,
+  ): void {
+    const { recorder, session } = this.dependencies;
+    activeRoute.firstMotionMs ??= timeOffsetMs;
+    if (
+      recorder.store.getState().isRecovered &&
+      timeOffsetMs - activeRoute.firstMotionMs < RECOVERY_SPEECH_DELAY_MS
+    )
+      return;
+
+    const { rider } = session.store.getState();
+    const units = rider?.profile.store.getState().profile.units ?? "km";
+    const text = activeRoute.announcer.takeAnnouncement(
+      progress,
+      speedKmh,
+      units,
+    );
+    if (text) this.speakText(text);
   }
 
   private publishProgress(progress: RouteProgress): void {

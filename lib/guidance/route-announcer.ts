@@ -28,11 +28,14 @@ function describeDistance(meters: number, units: Units): string {
 
 /** Decides what to say about one route, and says each thing once. */
 export class RouteAnnouncer {
-  private status: RouteStatus = "approaching";
   private earlyPromptManeuver: Maneuver | null = null;
   private turnPromptManeuver: Maneuver | null = null;
 
-  constructor(private readonly route: AttachedRoute) {}
+  /** The initial `status` is not announced: after a relaunch, the rider has heard it already. */
+  constructor(
+    private readonly route: AttachedRoute,
+    private status: RouteStatus,
+  ) {}
 
   /** Returns the text that is due at `progress`, or null. */
   takeAnnouncement(

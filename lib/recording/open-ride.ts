@@ -1,3 +1,4 @@
+import type { DeviceStatus } from "@/lib/device/device-status-store";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { AttachedRoute } from "@/lib/guidance/route-attachment";
 import { isAccurateFix, type LocationFix } from "@/lib/location/location-fix";
@@ -25,6 +26,9 @@ const HOUR_MS = 3_600_000;
 const PAUSED_TRACKING_TIMEOUT_MS = HOUR_MS;
 // Longer than a lunch indoors with no accurate fix, and shorter than the day between two commutes.
 const RECOVERY_TIMEOUT_MS = 4 * HOUR_MS;
+// With no screen, Android destroys the JavaScript runtime 2 s after a task and creates another for
+// the next fix. It queues fixes meanwhile, so such a restart does not interrupt the ride.
+const MAX_RUNTIME_RESTART_MS = 15_000;
 
 /** A ride between Start and Save. Each change applies at once and is appended to `log`, which the caller flushes. */
 export class OpenRide {
@@ -51,8 +55,9 @@ export class OpenRide {
   static async recoverRide(
     log: RideLog,
     clock: Clock,
+    { isForeground }: Pick<DeviceStatus, "isForeground">,
   ): Promise<OpenRide | null> {
-    const entries = await log.readEntries();
+    const entries = await log.loadEntries();
     if (!entries[0]) return null;
     const recording = new Recording(entries[0].atMs);
     for (const entry of entries) recording.applyEntry(entry);
@@ -60,10 +65,12 @@ export class OpenRide {
     const ride = new OpenRide(log, clock, recording);
     if (ride.status === "finished") return ride;
     ride.isRecovered = true;
-    ride.recordEvent({ kind: "relaunch" });
+    const lastFixOrTap = entries.findLast(({ kind }) => kind !== "relaunch");
+    const idleMs = clock.getTimeMs() - (lastFixOrTap ?? entries[0]).atMs;
+    if (isForeground || Math.abs(idleMs) > MAX_RUNTIME_RESTART_MS)
+      ride.recordEvent({ kind: "relaunch" });
     ride.resetSignalMonitor();
-    if (clock.getTimeMs() - entries.at(-1)!.atMs > RECOVERY_TIMEOUT_MS)
-      ride.pauseRide();
+    if (idleMs > RECOVERY_TIMEOUT_MS) ride.pauseRide();
     return ride;
   }
 

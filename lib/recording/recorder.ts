@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Rider } from "@/lib/auth/rider";
 import type { SessionManager } from "@/lib/auth/session-manager";
+import type { DeviceStatusStore } from "@/lib/device/device-status-store";
 import type { RouteAttachment } from "@/lib/guidance/route-attachment";
 import { ignoreError } from "@/lib/ignore-error";
 import type { LocationFix } from "@/lib/location/location-fix";
@@ -24,6 +25,7 @@ interface RecorderDependencies {
     DeviceServices,
     "clock" | "createUuid" | "keyValueStore" | "location"
   >;
+  deviceStatus: DeviceStatusStore;
   session: SessionManager;
   routeAttachment: RouteAttachment;
   usage: Pick<UsageCounter, "countEvent">;
@@ -179,16 +181,15 @@ export class Recorder {
   }
 
   private async loadUnsavedRide(rider: Rider): Promise<OpenRide | null> {
+    const { clock, keyValueStore } = this.services;
+    const { deviceStatus } = this.dependencies;
     const { summaries } = rider.rides.store.getState();
-    for (const log of await listRideLogs(
-      this.services.keyValueStore,
-      rider.id,
-    )) {
+    for (const log of await listRideLogs(keyValueStore, rider.id)) {
       // A kill between the writes of Save leaves the log of a saved ride.
       const isSaved = summaries.some(({ id }) => id === log.rideId);
       const ride = isSaved
         ? null
-        : await OpenRide.recoverRide(log, this.services.clock);
+        : await OpenRide.recoverRide(log, clock, deviceStatus.getState());
       if (ride) return ride;
       await log.removeLog();
     }

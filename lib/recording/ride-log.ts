@@ -39,12 +39,17 @@ export class RideLog {
     private chunkIndex = 0,
   ) {}
 
-  /** Skips a corrupt chunk, which leaves a gap in the ride. */
-  async readEntries(): Promise<LogEntry[]> {
-    const chunks = await this.keyValueStore.multiGet(this.listKeys());
-    return chunks
-      .flatMap(([, text]) => parseStoredJson<StoredEntry[]>(text) ?? [])
-      .map(decodeEntry);
+  /** Call it before appending to a stored log. It skips a corrupt chunk, which leaves a gap in the ride. */
+  async loadEntries(): Promise<LogEntry[]> {
+    const pairs = await this.keyValueStore.multiGet(this.listKeys());
+    const chunks = pairs.map(([, text]) =>
+      parseStoredJson<StoredEntry[]>(text),
+    );
+    const lastChunk = chunks.at(-1);
+    // An unreadable chunk is not overwritten, because a later launch may be able to read it.
+    if (lastChunk) this.tailEntries = lastChunk;
+    else this.chunkIndex += 1;
+    return chunks.flatMap((chunk) => chunk ?? []).map(decodeEntry);
   }
 
   appendEntry(entry: LogEntry): void {
@@ -117,18 +122,18 @@ export async function listRideLogs(
     key.startsWith(prefix),
   );
 
-  const chunkCountsByRideId = new Map<string, number>();
+  const lastChunkIndicesByRideId = new Map<string, number>();
   for (const key of keys) {
     const [rideId = "", chunkIndex] = key.slice(prefix.length).split("/");
-    chunkCountsByRideId.set(
+    lastChunkIndicesByRideId.set(
       rideId,
-      Math.max(chunkCountsByRideId.get(rideId) ?? 0, Number(chunkIndex) + 1),
+      Math.max(lastChunkIndicesByRideId.get(rideId) ?? 0, Number(chunkIndex)),
     );
   }
 
   const logs: RideLog[] = [];
-  for (const [rideId, chunkCount] of chunkCountsByRideId) {
-    const log = new RideLog(keyValueStore, riderId, rideId, chunkCount);
+  for (const [rideId, lastChunkIndex] of lastChunkIndicesByRideId) {
+    const log = new RideLog(keyValueStore, riderId, rideId, lastChunkIndex);
     if (keys.includes(`${prefix}${rideId}/0`)) logs.push(log);
     else await log.removeLog();
   }

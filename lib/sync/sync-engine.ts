@@ -43,7 +43,8 @@ export class SyncEngine {
   );
   private readonly pullTask = new RetryingTask(
     () => this.pullChanges(),
-    () => this.canSync(),
+    // Android can launch the app in the background every few seconds of a ride.
+    () => this.canSync() && this.deviceStatus.getState().isForeground,
   );
   // Held from a request until its response is applied, so that no response is applied after a newer one.
   private readonly requestLock = new Mutex();

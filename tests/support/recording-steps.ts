@@ -75,3 +75,14 @@ export function launchHeadless({ keyValueStore, secureStore, fileStore, api }) {
   services.location.isTracking = true;
   return { services, core: createAppCore(services) };
 }
+
+/** Delivers `fixes` as Android does with no screen: to a new JavaScript runtime every 3 s. Returns the runtimes. */
+export async function playFixesHeadless(phone, fixes) {
+  const runtimes = [];
+  for (const [index, fix] of fixes.entries()) {
+    vi.setSystemTime(fix.timestampMs);
+    if (index % 3 === 0) runtimes.push(launchHeadless(phone));
+    await runtimes.at(-1).services.location.deliverFixes([fix]);
+  }
+  return runtimes;
+}

@@ -4,10 +4,15 @@ import {
   CORNER,
   createFixesAlong,
   createGuidedPhone,
+  DESTINATION,
   ONE_TURN_PATH,
   playPath,
   START,
 } from "@/tests/support/guidance-steps";
+import {
+  launchHeadless,
+  playFixesHeadless,
+} from "@/tests/support/recording-steps";
 import { installFakeTimers } from "@/tests/support/sync-steps";
 
 installFakeTimers();
@@ -94,5 +99,43 @@ test("says nothing during a manual pause", async () => {
   await playPath(phone, [0, 100], [500, 100]);
   expect(phone.services.speech.spokenTexts).toEqual([
     "Start riding on the bike path",
+  ]);
+});
+
+test("does not repeat the arrival after a relaunch", async () => {
+  const phone = await createGuidedPhone(ONE_TURN_PATH);
+  await playPath(phone, ...ONE_TURN_PATH);
+  await phone.launchApp();
+  await phone.core.recorder.resumeRide();
+
+  await playPath(phone, DESTINATION, [700, 1000]);
+
+  expect(phone.services.speech.spokenTexts).toEqual([]);
+});
+
+test("says nothing from runtimes that restart every 3 s", async () => {
+  const phone = await createGuidedPhone(ONE_TURN_PATH);
+  await playPath(phone, START, [0, 700]);
+
+  const runtimes = await playFixesHeadless(
+    phone,
+    createFixesAlong([[0, 700], CORNER]),
+  );
+
+  expect(
+    runtimes.flatMap(({ services }) => services.speech.spokenTexts),
+  ).toEqual([]);
+});
+
+test("speaks turns from a background process that keeps running", async () => {
+  const phone = await createGuidedPhone(ONE_TURN_PATH);
+  await playPath(phone, START, [0, 700]);
+  const process = launchHeadless(phone);
+
+  await playPath(process, [0, 702], CORNER);
+
+  expect(process.services.speech.spokenTexts).toEqual([
+    "In 200 metres, turn right onto Park Street",
+    "In 50 metres, turn right onto Park Street",
   ]);
 });
