@@ -8,6 +8,19 @@ const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const BACKGROUND_LOCATION_PURPOSE =
   "Wattleway keeps recording your ride and giving directions while your phone is locked. It stops when you tap Finish.";
 
+/** A release refuses plain HTTP, so with any other `apiUrl` it would install but never reach the server. */
+function validateReleaseApiUrl(apiUrl = ""): void {
+  if (!/^https:\/\/\S+$/i.test(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL="${apiUrl}" must be an https:// URL in a release build. Set it in .env.production.local.`,
+    );
+  }
+}
+
+// `expo export` writes bundles for inspection, and builds no app.
+if (process.env.NODE_ENV === "production" && !process.argv.includes("export"))
+  validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
 const config: ExpoConfig = {
   name: "Wattleway",
   slug: "wattleway",

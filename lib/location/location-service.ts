@@ -2,7 +2,7 @@ import type { Unsubscribe } from "@/lib/services";
 
 import type { LocationFix } from "./location-fix";
 
-/** `switched-off` means that location is off for the whole device. */
+/** `not-asked` means that a tap can show the system prompt, and `switched-off` that location is off for the whole device. */
 export type LocationPermission =
   | "not-asked"
   | "denied"

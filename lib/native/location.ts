@@ -52,14 +52,17 @@ function toLocationFix({
   };
 }
 
-async function getPermission(): Promise<LocationPermission> {
+async function getPermission(
+  hasRequested: boolean,
+): Promise<LocationPermission> {
   // iOS reports `denied` while location is switched off, so this check comes first.
   if (!(await Location.hasServicesEnabledAsync())) return "switched-off";
 
-  const { status, granted, ios, android } =
+  const { status, granted, canAskAgain, ios, android } =
     await Location.getForegroundPermissionsAsync();
   if (status === Location.PermissionStatus.UNDETERMINED) return "not-asked";
-  if (!granted) return "denied";
+  // Android also reports `denied` once "Only this time" has expired, which ends the process.
+  if (!granted) return canAskAgain && !hasRequested ? "not-asked" : "denied";
   if (ios?.accuracy === "reduced" || android?.accuracy === "coarse")
     return "approximate";
 
@@ -126,6 +129,7 @@ async function stopUpdates(): Promise<void> {
 export function defineLocationService(): LocationService {
   const mutex = new Mutex();
   let trackingHandler: TrackingHandler | null = null;
+  let hasRequested = false;
 
   // iOS reports a temporary loss of position as an error with no data, and keeps trying.
   defineTask<{ locations?: Location.LocationObject[] } | null>(
@@ -137,8 +141,11 @@ export function defineLocationService(): LocationService {
   );
 
   return {
-    getPermission,
-    requestPermission,
+    getPermission: () => getPermission(hasRequested),
+    async requestPermission() {
+      await requestPermission();
+      hasRequested = true;
+    },
     requestBackgroundPermission,
     watchPosition,
     setTrackingHandler(handler) {

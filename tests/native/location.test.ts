@@ -27,7 +27,8 @@ jest.mock("expo-location", () => ({
 }));
 
 const GRANTED = { status: "granted", granted: true };
-const DENIED = { status: "denied", granted: false };
+const DENIED = { status: "denied", granted: false, canAskAgain: false };
+const DENIED_UNTIL_ASKED = { ...DENIED, canAskAgain: true };
 const POSITION = {
   timestamp: 1000,
   coords: { latitude: -33.8, longitude: 151.2, accuracy: 5, speed: 4 },
@@ -89,6 +90,29 @@ describe("permission", () => {
     Location.getBackgroundPermissionsAsync.mockResolvedValue(background);
 
     expect(await service.getPermission()).toBe(expected);
+  });
+
+  test("is not-asked after Android's one-time grant has expired", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getForegroundPermissionsAsync.mockResolvedValue(
+      DENIED_UNTIL_ASKED,
+    );
+
+    expect(await service.getPermission()).toBe("not-asked");
+  });
+
+  test("is denied after the rider declines, although Android would ask again", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getForegroundPermissionsAsync.mockResolvedValue(
+      DENIED_UNTIL_ASKED,
+    );
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(
+      DENIED_UNTIL_ASKED,
+    );
+
+    await service.requestPermission();
+
+    expect(await service.getPermission()).toBe("denied");
   });
 
   test("a granted request also asks for the ride notification, on Android only", async () => {
