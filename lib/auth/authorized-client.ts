@@ -59,7 +59,11 @@ export class AuthorizedClient {
   ): Promise<Body> {
     return this.options.sendRequest({
       ...config,
-      headers: { Authorization: `Bearer ${accessToken}` },
+      headers: {
+        Authorization: `Bearer ${accessToken}`,
+        // The system's HTTP cache would keep tracks on disk after their deletion.
+        "Cache-Control": "no-store",
+      },
       signal: this.abortController.signal,
     });
   }

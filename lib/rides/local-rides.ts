@@ -90,6 +90,10 @@ export class LocalRides {
     return { ...ride, ...fields };
   }
 
+  async hasReadableFile(rideId: string): Promise<boolean> {
+    return (await this.readRideFile(rideId)) !== null;
+  }
+
   async writeRide(ride: SavedRide): Promise<void> {
     await this.storage.writeFile(getFileName(ride.id), ride);
     await this.writeSummary(summarizeRide(ride));

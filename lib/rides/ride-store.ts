@@ -16,6 +16,12 @@ import type { NewRide, RideSummary, SavedRide } from "./ride-types";
 
 const CURSOR_NAME = "ride-cursor";
 
+type RideVersion = Pick<SavedRide, "updated_at" | "title">;
+
+function isSameVersion(first: RideVersion, second: RideVersion): boolean {
+  return first.updated_at === second.updated_at && first.title === second.title;
+}
+
 /** A rider's saved rides. Each edit resolves once it is stored on the phone, and uploads later. */
 export class RideStore implements SyncedStore {
   readonly store: StoreApi<RidesState>;
@@ -151,10 +157,8 @@ export class RideStore implements SyncedStore {
   private async uploadRide(ride: SavedRide): Promise<void> {
     try {
       const serverCopy = await this.context.api.upsertRide(ride.id, ride);
-      const isSameVersion =
-        serverCopy.updated_at === ride.updated_at &&
-        serverCopy.title === ride.title;
-      if (!isSameVersion) await this.applyServerCopy(serverCopy);
+      if (!isSameVersion(serverCopy, ride))
+        await this.applyServerCopy(serverCopy);
     } catch (error) {
       if (getErrorCode(error) !== "ride_deleted") throw error;
       await this.applyDeletion(ride.id);
@@ -189,10 +193,24 @@ export class RideStore implements SyncedStore {
         const { title, updated_at } = summary;
         await this.localRides.writeRide({ ...serverCopy, title, updated_at });
       } else {
-        await this.localRides.writeRide(serverCopy);
+        await this.writeServerCopy(serverCopy, summary);
         await queue.removeEntry({ kind: "ride", id: serverCopy.id });
       }
     });
+  }
+
+  /** A pull also returns this phone's own uploads, whose tracks are stored already. */
+  private async writeServerCopy(
+    serverCopy: SavedRide,
+    summary: RideSummary | undefined,
+  ): Promise<void> {
+    const hasTrack =
+      summary &&
+      isSameVersion(serverCopy, summary) &&
+      (await this.localRides.hasReadableFile(serverCopy.id));
+    // The summary is still written, because it may have been rebuilt from the file at launch.
+    if (hasTrack) await this.localRides.writeSummary(summary);
+    else await this.localRides.writeRide(serverCopy);
   }
 
   private applyDeletion(rideId: string): Promise<void> {

@@ -39,6 +39,18 @@ test("erases every key and file of the rider, including those of other modules",
   expect(findStoredText(phone, riderId)).toEqual([]);
 });
 
+test("keeps the rider's responses out of the HTTP cache, which it cannot erase", async () => {
+  const phone = await createSignedInPhone();
+  const adapter = vi.spyOn(phone.api, "adapter");
+
+  await phone.syncNow();
+
+  const values = adapter.mock.calls.map(
+    ([{ headers }]) => headers["Cache-Control"],
+  );
+  expect(new Set(values)).toEqual(new Set(["no-store"]));
+});
+
 test("waits for a listener before erasing", async () => {
   const { phone, riderId } = await createPhoneWithRide();
   phone.core.session.subscribeToAccountDeletion(async (deletedId) => {

@@ -139,3 +139,15 @@ test("writes nothing when nothing has changed", async () => {
 
   expect(setItem).not.toHaveBeenCalled();
 });
+
+test("does not rewrite the track of a ride that this phone renamed", async () => {
+  const phone = await createSignedInPhone();
+  const { id } = await saveSyncedRide(phone);
+  const write = vi.spyOn(phone.fileStore, "write");
+
+  await phone.rider.rides.renameRide(id, "Bay Run");
+  await flushPromises();
+  await phone.syncNow();
+
+  expect(write).not.toHaveBeenCalled();
+});
