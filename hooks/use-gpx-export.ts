@@ -23,6 +23,8 @@ export function useGpxExport(createFile: () => GpxFile): GpxExport {
 
   async function exportFile(): Promise<void> {
     setStatus("busy");
+    // Lets the spinner appear before a long track blocks the JavaScript thread.
+    await new Promise((resolve) => setTimeout(resolve));
     try {
       await shareGpx(services, createFile(), rider?.id);
       usage.countEvent("gpx_exported");

@@ -10,7 +10,6 @@ import { createStylesHook } from "@/hooks/use-theme";
 import { formatDistance } from "@/lib/format/measurements";
 import type { WeekDay } from "@/lib/history/weeks";
 
-const BAR_WIDTH = 19;
 const BAR_HEIGHT = 60;
 const BAR_RADIUS = 6;
 
@@ -71,9 +70,9 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     flexDirection: "row",
     justifyContent: "space-between",
-    gap: SPACING.xs,
+    gap: SPACING.xxs,
   },
-  day: { width: BAR_WIDTH, gap: SPACING.xs },
+  day: { flexGrow: 1, minWidth: 14, maxWidth: 19, gap: SPACING.xs },
   track: {
     justifyContent: "flex-end",
     height: BAR_HEIGHT,

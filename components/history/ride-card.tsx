@@ -22,7 +22,7 @@ import type { RideSummary } from "@/lib/rides/ride-types";
 
 import { TrackThumbnail } from "./track-thumbnail";
 
-const THUMBNAIL_SIZE = 72;
+const NO_BREAK_SPACE = "\u00a0";
 
 interface RideCardProps {
   ride: RideSummary;
@@ -39,7 +39,11 @@ export const RideCard = memo(function RideCard({
   const { t } = useTranslation();
   const router = useRouter();
   const tags = useRideTags(ride.id, recordField);
-  const times = `${formatShortRideStart(ride.started_at, todayMs)} · ${formatDuration(ride.moving_seconds)}`;
+  const duration = formatDuration(ride.moving_seconds).replaceAll(
+    " ",
+    NO_BREAK_SPACE,
+  );
+  const times = `${formatShortRideStart(ride.started_at, todayMs)} · ${duration}`;
   const distance = formatDistance(ride.distance_m, useUnits()).text;
   const calories = formatCalories(ride.kcal).text;
   const co2 = formatCo2(ride.co2_saved_g).text;
@@ -54,7 +58,7 @@ export const RideCard = memo(function RideCard({
       onPress={() => router.navigate(`/rides/${ride.id}`)}
       style={styles.card}
     >
-      <TrackThumbnail outline={ride.outline} size={THUMBNAIL_SIZE} />
+      <TrackThumbnail outline={ride.outline} />
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { RADIUS } from "@/constants/theme";
@@ -7,19 +8,17 @@ import { useTheme } from "@/hooks/use-theme";
 import { OUTLINE_SIZE } from "@/lib/rides/ride-outline";
 import type { RideOutline } from "@/lib/rides/ride-types";
 
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 const MARGIN = 20;
 const VIEW_BOX_SIZE = OUTLINE_SIZE + 2 * MARGIN;
 
 interface TrackThumbnailProps {
   outline: RideOutline;
-  size: number;
 }
 
-export function TrackThumbnail({
-  outline,
-  size,
-}: TrackThumbnailProps): ReactNode {
+export function TrackThumbnail({ outline }: TrackThumbnailProps): ReactNode {
   const { colors } = useTheme();
+  const size = useSafeAreaFrame().width < MIN_REGULAR_WINDOW_WIDTH ? 52 : 72;
   const start = outline.at(0)?.at(0);
   const end = outline.at(-1)?.at(-1);
 

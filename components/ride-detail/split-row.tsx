@@ -31,41 +31,48 @@ export const SplitRow = memo(function SplitRow({
       aria-label={`${distance}, ${speed}, ${time}`}
       style={styles.row}
     >
-      <AppText
-        variant="secondary"
-        weight="semibold"
-        color="muted"
-        style={styles.distance}
-      >
-        {distance}
-      </AppText>
+      <View style={styles.distance}>
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color="muted"
+          style={styles.digits}
+        >
+          {distance}
+        </AppText>
+      </View>
       <View aria-hidden style={styles.bar}>
         <ProgressBar fraction={fraction} label={speed} />
       </View>
-      <AppText
-        variant="secondary"
-        color="muted"
-        align="right"
-        style={styles.speed}
-      >
-        {speed}
-      </AppText>
-      <AppText
-        variant="secondary"
-        weight="bold"
-        align="right"
-        style={styles.time}
-      >
-        {time}
-      </AppText>
+      <View style={styles.speed}>
+        <AppText
+          variant="secondary"
+          color="muted"
+          align="right"
+          style={styles.digits}
+        >
+          {speed}
+        </AppText>
+      </View>
+      <View style={styles.time}>
+        <AppText
+          variant="secondary"
+          weight="bold"
+          align="right"
+          style={styles.digits}
+        >
+          {time}
+        </AppText>
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  distance: { minWidth: 54, fontVariant: ["tabular-nums"] },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  distance: { minWidth: 50 },
+  digits: { fontVariant: ["tabular-nums"] },
   bar: { flex: 1 },
-  speed: { flexShrink: 1, minWidth: 70, fontVariant: ["tabular-nums"] },
-  time: { minWidth: 40, fontVariant: ["tabular-nums"] },
+  speed: { flexShrink: 1, minWidth: 64 },
+  time: { minWidth: 36 },
 });

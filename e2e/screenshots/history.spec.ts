@@ -91,6 +91,26 @@ test("long rides in miles, and uploads", async ({ page }) => {
   await captureScreen(page, "history-refused");
 });
 
+test("expired session and missing track", async ({ page }) => {
+  const rider = await createRider(page, { weekly_goal_m: 10_000 });
+  await uploadRide(page, rider, { started_at: new Date().toISOString() });
+  await launchSignedIn(page, { rider, url: "/history" });
+  await captureWhenVisible(page, "Goal reached", "history-goal-reached");
+
+  await page.route(new RegExp(`${API_URL}/(me|rides)`), (route) =>
+    route.fulfill({ status: 401, json: { code: "unauthorized" } }),
+  );
+  await page.route(`${API_URL}/auth/refresh`, (route) =>
+    route.fulfill({ status: 401, json: { code: "invalid_refresh_token" } }),
+  );
+  await page.goto("/favicon.svg");
+  await page.evaluate(() => void indexedDB.deleteDatabase("keyval-store"));
+  await page.goto("/history");
+  await captureWhenVisible(page, /^Sign in/, "history-expired");
+  await openRide(page, "Morning ride");
+  await captureWhenVisible(page, "Try again", "ride-detail-missing-track");
+});
+
 test("no rides", async ({ page }) => {
   await page.goto("/history");
   await captureWhenVisible(page, "Your rides will live here", "history-guest");

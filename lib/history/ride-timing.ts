@@ -1,4 +1,4 @@
-import { scaleLinear } from "d3-scale";
+import { bisectRight } from "d3-array";
 
 import type { RideSummary, SavedRide } from "@/lib/rides/ride-types";
 
@@ -20,6 +20,19 @@ function isCumulative(offsets?: number[] | null): offsets is number[] {
   );
 }
 
+function interpolateValue(
+  xValues: number[],
+  yValues: number[],
+  x: number,
+): number {
+  const endIndex = bisectRight(xValues, x);
+  if (endIndex === 0) return yValues[0]!;
+  if (endIndex === xValues.length) return yValues.at(-1)!;
+  const [startX, endX] = [xValues[endIndex - 1]!, xValues[endIndex]!];
+  const [startY, endY] = [yValues[endIndex - 1]!, yValues[endIndex]!];
+  return startY + ((endY - startY) * (x - startX)) / (endX - startX);
+}
+
 /** Returns null if `ride` has no usable offsets. The API makes them optional, and does not check their order. */
 export function createRideTiming(ride: SavedRide): RideTiming | null {
   const offsetsMeters = ride.distance_offsets_m;
@@ -32,7 +45,8 @@ export function createRideTiming(ride: SavedRide): RideTiming | null {
     movingSeconds: ride.moving_seconds,
     offsetsMeters,
     offsetsSeconds,
-    interpolateSeconds: scaleLinear(offsetsMeters, offsetsSeconds).clamp(true),
+    interpolateSeconds: (offsetMeters) =>
+      interpolateValue(offsetsMeters, offsetsSeconds, offsetMeters),
   };
 }
 
