@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { MANEUVER_ICONS } from "@/components/routes/maneuver-icons";
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useUnits } from "@/hooks/use-profile";
 import { formatShortDistance } from "@/lib/format/measurements";
 import { describeManeuver } from "@/lib/guidance/maneuver-text";
@@ -20,6 +21,7 @@ export function TurnBanner({
   progress: { nextManeuver, metersToManeuver },
   destinationName,
 }: TurnBannerProps): ReactNode {
+  const isCompact = useIsCompact();
   const distance = formatShortDistance(metersToManeuver, useUnits());
   const { action, target } = describeManeuver(nextManeuver, destinationName);
 
@@ -31,7 +33,11 @@ export function TurnBanner({
           {action}
         </AppText>
       </View>
-      <AppText color="muted" numberOfLines={3}>
+      <AppText
+        variant={isCompact ? "secondary" : "body"}
+        color="muted"
+        numberOfLines={3}
+      >
         {target}
       </AppText>
     </BannerPanel>
