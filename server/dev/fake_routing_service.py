@@ -114,7 +114,7 @@ def create_line(sample: SampleRoute, start: Coordinate, destination: Coordinate)
         (start.lon, start.lat), (destination.lon, destination.lat), len(offsets)
     )
     perpendicular = (start.lat - destination.lat, destination.lon - start.lon)
-    return np.round(straight_line + np.outer(offsets, perpendicular), 6)
+    return np.asarray(straight_line + np.outer(offsets, perpendicular), float).round(6)
 
 
 def create_warnings(segments: list[RoadSegment]) -> list[RouteWarning]:

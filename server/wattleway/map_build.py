@@ -11,7 +11,7 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from wattleway.core.database import create_database_engine
-from wattleway.core.settings import DatabaseSettings
+from wattleway.core.settings import DatabaseSettings, load_settings
 from wattleway.database_setup import migrate_and_seed
 from wattleway.osm.reader import ExtractError
 from wattleway.places.indexing import replace_place_index
@@ -70,7 +70,7 @@ def run_map_build(
     extract_path: ExtractArgument, elevation_directory: ElevationOption = None
 ) -> None:
     """Build into ROAD_NETWORK_DIRECTORY and DATABASE_URL. Restart the server afterwards."""
-    settings = DatabaseSettings()
+    settings = load_settings(DatabaseSettings)
     migrate_and_seed(create_database_engine(settings.database_url))
     build_map_or_exit(extract_path, elevation_directory, settings)
 

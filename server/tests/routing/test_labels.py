@@ -1,6 +1,7 @@
-from tests.routing.osm_maps import Way, create_detour
+from tests.routing.osm_maps import Node, Way, create_detour
 
 MAIN_ROAD = Way([(0, 0), (3000, 0)], "highway=secondary")
+SIGNALS = [Node(point, "highway=traffic_signals") for point in MAIN_ROAD.points]
 
 
 def summarize_options(options):
@@ -10,7 +11,8 @@ def summarize_options(options):
 def test_three_distinct_routes_are_labelled_from_least_stress_to_shortest(create_router):
     router = create_router(
         MAIN_ROAD,
-        create_detour(0, 3000, 3800, "highway=tertiary"),
+        *SIGNALS,
+        create_detour(0, 3000, 3800, "highway=tertiary, surface=asphalt"),
         create_detour(0, 3000, 5000, "highway=cycleway", side=-1),
     )
 
@@ -30,6 +32,7 @@ def test_route_that_is_easiest_and_shortest_is_the_only_option(create_router):
 def test_alternative_is_found_when_two_profiles_agree(create_router):
     router = create_router(
         MAIN_ROAD,
+        *SIGNALS,
         create_detour(0, 3000, 3800),
         create_detour(0, 3000, 3900, "highway=cycleway", side=-1),
     )

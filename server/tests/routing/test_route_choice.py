@@ -41,10 +41,10 @@ def test_easy_takes_a_longer_cycleway_and_direct_takes_the_trunk_road(create_rou
 
 def test_easy_prefers_a_slightly_longer_cycleway_to_a_quiet_street(create_router):
     router = create_router(
-        Way([(0, 0), (2000, 0)]), create_detour(0, 2000, 2100, "highway=cycleway")
+        Way([(0, 0), (4000, 0)]), create_detour(0, 4000, 4300, "highway=cycleway")
     )
 
-    assert router.find_easy_option((0, 0), (2000, 0)).distance_m == 2100
+    assert router.find_easy_option((0, 0), (4000, 0)).distance_m == 4300
 
 
 @pytest.mark.parametrize(
@@ -82,6 +82,15 @@ def test_easy_detours_to_cross_a_busy_road_at_signals(create_router):
     )
 
     assert router.list_distances((0, 0), (400, 0)) == [800, 400]
+
+
+def test_direct_stays_on_the_highway_instead_of_a_longer_back_road(create_router):
+    router = create_router(
+        Way([(0, 0), (20_000, 0)], "highway=secondary"),
+        create_detour(0, 20_000, 22_000, "highway=unclassified"),
+    )
+
+    assert router.list_distances((0, 0), (20_000, 0))[-1] == 20_000
 
 
 def test_motorway_without_bicycle_permission_is_not_used(create_router):

@@ -51,6 +51,7 @@ class EdgeFlag(IntFlag):
     TRAIL = auto()
     TUNNEL = auto()
     UNSEALED = auto()
+    UNKNOWN_SURFACE = auto()
 
 
 NODE_DTYPE = np.dtype(

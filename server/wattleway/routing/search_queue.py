@@ -29,7 +29,7 @@ class SearchQueue:
     def __init__(self, routing_service: RoutingService) -> None:
         self._routing_service = routing_service
         self._short_trip_pool = SearchPool(CapacityLimiter(2), max_pending_count=100)
-        self._long_trip_pool = SearchPool(CapacityLimiter(1), max_pending_count=20)
+        self._long_trip_pool = SearchPool(CapacityLimiter(1), max_pending_count=10)
 
     async def find_route_options(
         self, start: Coordinate, destination: Coordinate

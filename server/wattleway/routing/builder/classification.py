@@ -93,6 +93,7 @@ def _get_way_flags(tags: Tags) -> EdgeFlag:
         EdgeFlag.TRAIL: _is_trail(tags),
         EdgeFlag.TUNNEL: tags.get("tunnel", "no") not in {"no", "building_passage"},
         EdgeFlag.UNSEALED: _is_unsealed(tags),
+        EdgeFlag.UNKNOWN_SURFACE: "surface" not in tags,
     }
     return EdgeFlag(sum(flag for flag, condition in conditions.items() if condition))
 

@@ -26,6 +26,9 @@ TRAFFIC_FACTOR_BY_FLAG = {
 WALK_STRESS_PER_M = 8.5
 # A footway this long between junctions is usually a bush walk. Each further metre counts double.
 MAX_FOOTPATH_LENGTH_M = 200.0
+# A moderate road this long between junctions, with no mapped surface, is often a gravel back road.
+MAX_TOWN_BLOCK_LENGTH_M = 400.0
+BACK_ROAD_STRESS_PER_M = 1.5
 OBSTACLE_STRESS_PER_M = {
     EdgeFlag.STEPS: 60.0,
     EdgeFlag.UNSEALED: 2.5,
@@ -43,6 +46,10 @@ STRESS_PER_STEEP_DESCENT_M = 20.0
 # A steeper value is an error of the elevation model, such as a path at the foot of a cliff.
 MAX_PLAUSIBLE_GRADIENT = 0.2
 
+# Labels rank routes by traffic. Other stress counts enough to keep a bush track or a steep
+# shortcut from being labelled easy.
+NON_TRAFFIC_WEIGHT = 0.5
+
 # A corner within an edge slows the rider, but needs no decision.
 CORNER_SHARE_OF_TURN_COST = 0.6
 
@@ -54,7 +61,7 @@ def compute_edge_costs(topology: Topology, elevations_m: FloatArray) -> NDArray[
     obstacle_stress = _compute_obstacle_stress(edges)
     ascents_m, steepness_stress = _measure_hills(topology, elevations_m)
     corner_counts = _count_corners(topology)
-    edges["stress"] = traffic_stress + obstacle_stress + steepness_stress
+    edges["stress"] = traffic_stress + NON_TRAFFIC_WEIGHT * (obstacle_stress + steepness_stress)
     costs = [
         edges["length_m"]
         + profile.traffic_weight * traffic_stress
@@ -78,6 +85,9 @@ def _compute_traffic_stress(edges: RecordArray) -> FloatArray:
 def _compute_obstacle_stress(edges: RecordArray) -> FloatArray:
     walked_m = edges["length_m"] * (edges["road_class"] == RoadClass.WALK)
     stress = WALK_STRESS_PER_M * (walked_m + np.maximum(walked_m - MAX_FOOTPATH_LENGTH_M, 0))
+    is_moderate = edges["road_class"] == RoadClass.MODERATE
+    back_road_m = edges["length_m"] * (is_moderate & has_flag(edges, EdgeFlag.UNKNOWN_SURFACE))
+    stress += BACK_ROAD_STRESS_PER_M * np.maximum(back_road_m - MAX_TOWN_BLOCK_LENGTH_M, 0)
     for flag, stress_per_m in OBSTACLE_STRESS_PER_M.items():
         stress += stress_per_m * edges["length_m"] * has_flag(edges, flag)
     return np.asarray(stress, float)
@@ -95,9 +105,10 @@ def _measure_hills(topology: Topology, elevations_m: FloatArray) -> tuple[FloatA
             for sign in (1, -1)
         )
         first, last = topology.edges["first_vertex"], topology.edges["last_vertex"]
-        return np.where(
+        totals: FloatArray = np.where(
             first < last, forward[last] - forward[first], backward[first] - backward[last]
         )
+        return totals
 
     steep_ascents_m = sum_rise_beyond(MAX_COMFORTABLE_CLIMB_GRADIENT)
     steep_descents_m = sum_rise_beyond(MAX_COMFORTABLE_DESCENT_GRADIENT)[

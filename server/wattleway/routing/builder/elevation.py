@@ -71,7 +71,7 @@ def _sample_tile(heights: NDArray[np.int16], offsets: FloatArray) -> FloatArray:
     is_known = (heights != VOID_HEIGHT).astype(np.int16)
     totals = map_coordinates(heights * is_known, cells, output=float, order=1)
     weights = map_coordinates(is_known, cells, output=float, order=1)
-    return np.divide(totals, weights, out=np.full(len(offsets), np.nan), where=weights > 0)
+    return np.asarray(totals / np.where(weights > 0, weights, np.nan))
 
 
 def _interpolate_structures(topology: Topology, elevations_m: FloatArray) -> None:

@@ -38,7 +38,14 @@ def name_sidepaths(topology: Topology) -> None:
         samples.ravel(), MAX_STREET_DISTANCE_M, return_distance=True, all_matches=False
     )
     names, distances_m = np.full(samples.shape, NO_NAME), np.zeros(samples.shape)
-    names.flat[sample_indices] = streets["name_index"][street_indices]
+    sampled_paths, nearest_streets = (
+        paths[sample_indices // len(SAMPLE_FRACTIONS)],
+        streets[street_indices],
+    )
+    is_same_level = has_flag(sampled_paths, EdgeFlag.BRIDGE) == has_flag(
+        nearest_streets, EdgeFlag.BRIDGE
+    )
+    names.flat[sample_indices] = np.where(is_same_level, nearest_streets["name_index"], NO_NAME)
     distances_m.flat[sample_indices] = nearest_distances_m
 
     sampled_lengths_m = paths["length_m"] * np.ptp(SAMPLE_FRACTIONS)

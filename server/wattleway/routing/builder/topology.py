@@ -38,11 +38,11 @@ class Topology:
 
     @property
     def start_nodes(self) -> IndexArray:
-        return self.edges["end_node"][self.edges["reverse_edge"]]
+        return np.asarray(self.edges["end_node"][self.edges["reverse_edge"]])
 
     @cached_property
     def node_coordinates(self) -> FloatArray:
-        return self.coordinates[self.edges["first_vertex"][self.nodes["first_edge"]]]
+        return np.asarray(self.coordinates[self.edges["first_vertex"][self.nodes["first_edge"]]])
 
     def find_nodes(self, coordinates: FloatArray) -> IndexArray:
         """Return the node at each coordinate, or NO_NODE."""
@@ -57,7 +57,7 @@ class Topology:
     def project(self, coordinates: FloatArray) -> FloatArray:
         """Convert to metres on a plane: exact at the median latitude, within 7% across NSW."""
         longitude_scale = np.cos(np.radians(np.median(self.node_coordinates[:, 1])))
-        return coordinates * np.array([longitude_scale, 1]) * METERS_PER_DEGREE
+        return np.asarray(coordinates * (longitude_scale, 1) * METERS_PER_DEGREE)
 
 
 def build_topology(ways: Ways, split_coordinates: FloatArray) -> Topology:
