@@ -67,3 +67,18 @@ test("a horizontal swipe shows the next card", async ({ page }) => {
     page.getByRole("heading", { name: cards[1].heading }),
   ).toBeInViewport({ ratio: 1 });
 });
+
+test("a long card scrolls to its sources on a small phone", async ({
+  page,
+}) => {
+  const { id, cards } = await fetchLesson(page, "your-bike-is-a-vehicle");
+  await page.goto(`/lessons/${id}`);
+  await setPreviewControl(page, "Phone", "320 × 568");
+  const sources = page.getByText("Lesson sources").first();
+  await page.getByRole("heading", { name: cards[0].heading }).hover();
+  await expect(sources).not.toBeInViewport();
+
+  await page.mouse.wheel(0, 500);
+
+  await expect(sources).toBeInViewport({ ratio: 1 });
+});
