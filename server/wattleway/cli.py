@@ -7,8 +7,9 @@ from typing import Annotated
 import typer
 
 from wattleway.api import create_api
+from wattleway.core.database import create_engine_or_exit
 from wattleway.core.settings import SERVER_DIRECTORY, DatabaseSettings, load_settings
-from wattleway.database_setup import create_engine_or_exit, migrate_and_seed
+from wattleway.database_setup import migrate_and_seed
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 

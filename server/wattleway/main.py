@@ -18,10 +18,10 @@ from wattleway.auth.platform_verifier import (
 )
 from wattleway.auth.schemas import PlatformProvider
 from wattleway.auth.smtp_mail_sender import SmtpMailSender, SmtpSettings
+from wattleway.core.database import create_engine_or_exit
 from wattleway.core.logs import RedactingFormatter, create_log_config
 from wattleway.core.migrations import has_pending_migrations
 from wattleway.core.settings import Settings, load_settings
-from wattleway.database_setup import create_engine_or_exit
 from wattleway.routing.network_file import RoadNetworkError, load_road_network
 from wattleway.routing.service import load_routing_service
 

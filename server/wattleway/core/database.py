@@ -1,10 +1,12 @@
 """The declarative base and the engine."""
 
+import sys
 from datetime import datetime
 from typing import Any, ClassVar
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import DateTime, Double, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import DateTime, Double, Engine, MetaData, Text, create_engine, make_url, text
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -44,3 +46,16 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
         json_deserializer=from_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
     )
+
+
+def create_engine_or_exit(database_url: str) -> Engine:
+    """Create the engine of a command, or exit with the cause if the database is unusable."""
+    engine = create_database_engine(database_url)
+    try:
+        with engine.connect() as connection:
+            encoding = connection.scalar(text("SHOW server_encoding"))
+    except OperationalError as error:
+        sys.exit(f"Cannot connect to DATABASE_URL: {error.orig}")
+    if encoding != "UTF8":
+        sys.exit(f"The database at DATABASE_URL must have encoding UTF8, not {encoding}")
+    return engine
