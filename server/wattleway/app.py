@@ -20,6 +20,8 @@ from wattleway.core.settings import Settings
 from wattleway.routing.protocols import RoutingService
 from wattleway.routing.search_queue import SearchQueue
 
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(
     settings: Settings,
@@ -32,8 +34,9 @@ def create_app(
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
         scheduler = start_purge_scheduler(engine)
-        # Parsing tracks triggers full garbage collections, which would otherwise scan every
-        # imported module and stall all requests.
+        # A track has a list for each point. By default, parsing one runs several garbage
+        # collections, and a full one scans every imported module while all requests stall.
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         gc.freeze()
         yield
         gc.unfreeze()

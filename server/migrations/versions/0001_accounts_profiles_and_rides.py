@@ -144,6 +144,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
         sa.UniqueConstraint("user_id", "revision", name=op.f("uq_rides_user_id_revision")),
     )
+    set_track_compression()
+
+
+def set_track_compression() -> None:
+    """Use LZ4 where PostgreSQL has it: it writes a track four times as fast as the default."""
+    query = "SELECT enumvals FROM pg_settings WHERE name = 'default_toast_compression'"
+    if "lz4" in op.get_bind().execute(sa.text(query)).scalar_one():
+        for column_name in ("track", "time_offsets_s", "distance_offsets_m", "moving_offsets_s"):
+            op.execute(f"ALTER TABLE rides ALTER COLUMN {column_name} SET COMPRESSION lz4")
 
 
 def downgrade() -> None:

@@ -1,6 +1,8 @@
 import random
 from uuid import UUID, uuid4
 
+from sqlalchemy import text
+
 from tests.helpers import run_concurrently
 from tests.rides.ride_bodies import create_track
 
@@ -40,7 +42,18 @@ def test_pull_excludes_changes_of_other_riders(api, other_api):
 def test_cursor_ahead_of_a_restored_database_pulls_from_the_beginning(api):
     api.put_ride(uuid4())
 
-    assert api.list_titles(since=500) == ["Morning ride"]
+    assert api.list_titles(since=api.get_page()["cursor"] + 1) == ["Morning ride"]
+
+
+def test_cursor_from_before_a_restore_misses_no_later_upload(api, session):
+    api.put_ride(uuid4(), title="Not in the backup")
+    cursor = api.get_page()["cursor"]
+    session.execute(text("DELETE FROM rides; UPDATE users SET ride_revision = 0"))
+    session.commit()
+
+    api.put_ride(uuid4(), title="After the restore")
+
+    assert api.list_titles(cursor) == ["After the restore"]
 
 
 def test_page_holds_at_most_100_changes(api):

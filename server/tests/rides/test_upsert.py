@@ -35,6 +35,14 @@ def test_newer_updated_at_replaces_the_ride(api):
     assert api.list_titles() == ["Renamed"]
 
 
+def test_newer_upload_clears_the_optional_fields_that_it_omits(api):
+    api.put_ride(RIDE_ID, **OPTIONAL_FIELDS)
+
+    api.put_ride(RIDE_ID, updated_at="2027-01-05T00:00:00Z")
+
+    assert api.get_page()["rides"][0].items() >= dict.fromkeys(OPTIONAL_FIELDS).items()
+
+
 def test_equal_updated_at_succeeds_without_a_change(api):
     api.put_ride(RIDE_ID)
     expected_page = api.get_page()
@@ -155,3 +163,12 @@ def test_track_above_the_limit_is_refused(api):
     response = api.put_ride(RIDE_ID, track=create_track(150_001))
 
     assert get_error(response) == (422, "track_too_long")
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+def test_body_is_not_parsed_without_a_valid_access_token(client, headers):
+    response = client.put(
+        f"/rides/{RIDE_ID}", content=b"{", headers=headers | {"Content-Type": "application/json"}
+    )
+
+    assert get_error(response) == (401, "unauthorized")

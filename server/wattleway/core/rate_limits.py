@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from wattleway.core.database import Base
@@ -24,6 +23,18 @@ class RateLimitCounter(Base):
     expires_at: Mapped[datetime]
 
 
+COUNT_REQUEST = text("""
+    INSERT INTO rate_limit_counters AS counter (key_hash, request_count, expires_at)
+    VALUES (:key_hash, 1, :window_end)
+    ON CONFLICT (key_hash) DO UPDATE SET
+        request_count = CASE WHEN counter.expires_at > :now
+            THEN counter.request_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN counter.expires_at > :now
+            THEN counter.expires_at ELSE :window_end END
+    RETURNING request_count, expires_at
+""")
+
+
 @dataclass(frozen=True)
 class RateLimit:
     name: str
@@ -36,25 +47,12 @@ def enforce_rate_limit(
 ) -> None:
     """Count one request for `key` and commit; raise `RateLimitedError` above the limit."""
     now = datetime.now(UTC)
-    is_expired = RateLimitCounter.expires_at <= now
-    request_count, expires_at = session.execute(
-        insert(RateLimitCounter)
-        .values(
-            key_hash=compute_keyed_hash(secret_key, "rate_limit", limit.name, key),
-            request_count=1,
-            expires_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case(
-                    (is_expired, now + limit.window), else_=RateLimitCounter.expires_at
-                ),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
-    ).one()
+    parameters = {
+        "key_hash": compute_keyed_hash(secret_key, "rate_limit", limit.name, key),
+        "now": now,
+        "window_end": now + limit.window,
+    }
+    request_count, expires_at = session.execute(COUNT_REQUEST, parameters).one()
     session.commit()
     if request_count > limit.max_request_count:
         raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))

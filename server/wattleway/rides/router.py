@@ -2,14 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from wattleway.auth.dependencies import CurrentUserId
+from wattleway.auth.dependencies import CurrentUserId, TokenBeforeParsingRoute
 from wattleway.core.dependencies import SessionDep
 from wattleway.core.errors import describe_errors
 from wattleway.core.schemas import Cursor
 from wattleway.rides import service
 from wattleway.rides.schemas import Ride, RideConflict, RidePage, RideUpsert
 
-router = APIRouter(prefix="/rides", tags=["rides"])
+router = APIRouter(prefix="/rides", tags=["rides"], route_class=TokenBeforeParsingRoute)
 
 
 @router.get("")

@@ -4,12 +4,15 @@ Each change takes the next value of the rider's revision counter while holding t
 account's row. Revisions therefore commit in order, and a pull by revision never skips a change.
 """
 
+import time
 from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, load_only
 
 from wattleway.auth.accounts import lock_user
@@ -46,6 +49,13 @@ class Change(NamedTuple):
     is_deletion: bool
 
 
+def advance_revision(user: User) -> int:
+    # The server's clock is a lower bound, so that a database restored from a backup does not reuse
+    # revisions that a phone's cursor has already passed.
+    user.ride_revision = max(user.ride_revision + 1, int(time.time() * 1000))
+    return user.ride_revision
+
+
 def find_ride_or_tombstone(
     session: Session, *, user_id: UUID, ride_id: UUID
 ) -> RideRow | RideTombstone | None:
@@ -76,20 +86,18 @@ def upsert_ride(session: Session, *, user_id: UUID, ride_id: UUID, ride: RideUps
             raise ConflictError(current)
         return current
 
-    user.ride_revision += 1
-    values = ride.model_dump() | {"revision": user.ride_revision, "point_count": point_count}
-    statement = insert(RideRow).values(id=ride_id, user_id=user_id, **values)
-    written_id = session.scalar(
-        statement.on_conflict_do_update(
-            index_elements=[RideRow.id],
-            set_={column_name: statement.excluded[column_name] for column_name in values},
-            # The account lock does not exclude another rider's concurrent insert of `ride_id`.
-            where=RideRow.user_id == user_id,
-        ).returning(RideRow.id)
-    )
-    if written_id is None:
-        raise RideNotFoundError(ride_id)
-    session.commit()
+    values = ride.model_dump() | {"revision": advance_revision(user), "point_count": point_count}
+    row = stored or RideRow(id=ride_id, user_id=user_id)
+    for field_name, value in values.items():
+        setattr(row, field_name, value)
+    session.add(row)
+    try:
+        session.commit()
+    except IntegrityError as error:
+        # The account lock does not exclude another rider's concurrent insert of `ride_id`.
+        if isinstance(error.orig, UniqueViolation):
+            raise RideNotFoundError(ride_id) from None
+        raise
     return Ride(id=ride_id, user_id=user_id, **dict(ride))
 
 
@@ -101,10 +109,9 @@ def delete_ride(session: Session, *, user_id: UUID, ride_id: UUID) -> None:
         return
     if stored is not None:
         session.delete(stored)
-    user.ride_revision += 1
     session.execute(
         insert(RideTombstone)
-        .values(id=ride_id, user_id=user_id, revision=user.ride_revision)
+        .values(id=ride_id, user_id=user_id, revision=advance_revision(user))
         .on_conflict_do_nothing(index_elements=[RideTombstone.id])
     )
     session.commit()
@@ -112,17 +119,21 @@ def delete_ride(session: Session, *, user_id: UUID, ride_id: UUID) -> None:
 
 def list_page_changes(session: Session, *, user_id: UUID, since: int) -> list[Change]:
     """Return the earliest changes after revision `since` that fit one page."""
-    candidates = session.execute(
-        union_all(
-            select(RideRow.id, RideRow.revision, RideRow.point_count, literal(False)).where(
-                RideRow.user_id == user_id, RideRow.revision > since
-            ),
-            select(RideTombstone.id, RideTombstone.revision, literal(0), literal(True)).where(
-                RideTombstone.user_id == user_id, RideTombstone.revision > since
-            ),
-        )
-        .order_by("revision")
+    # Without its own limit, each branch would read all of the rider's later changes.
+    rides = (
+        select(RideRow.id, RideRow.revision, RideRow.point_count, literal(False))
+        .where(RideRow.user_id == user_id, RideRow.revision > since)
+        .order_by(RideRow.revision)
         .limit(MAX_PAGE_CHANGE_COUNT)
+    )
+    deletions = (
+        select(RideTombstone.id, RideTombstone.revision, literal(0), literal(True))
+        .where(RideTombstone.user_id == user_id, RideTombstone.revision > since)
+        .order_by(RideTombstone.revision)
+        .limit(MAX_PAGE_CHANGE_COUNT)
+    )
+    candidates = session.execute(
+        union_all(rides, deletions).order_by("revision").limit(MAX_PAGE_CHANGE_COUNT)
     )
     changes: list[Change] = []
     page_point_count = 0
