@@ -32,6 +32,8 @@ export class SessionManager {
   }));
   /** Resolves when `store` holds the rider of the previous launch. It waits for no network or keychain. */
   readonly ready: Promise<void>;
+  /** True if launch could not read who is signed in, so that an apparent guest may be a rider. */
+  hasReadError = false;
 
   // Serializes launch, sign-in, sign-out and erasure.
   private readonly transitionLock = new Mutex();
@@ -94,6 +96,7 @@ export class SessionManager {
       identityText = await this.keyValueStore.getItem(IDENTITY_KEY);
     } catch {
       // The app opens for a guest, and keeps the tokens for a launch that can read the identity.
+      this.hasReadError = true;
       return;
     }
     const identity = parseStoredJson<RiderIdentity>(identityText);
@@ -138,6 +141,7 @@ export class SessionManager {
   }
 
   private publishSession({ rider }: RiderSession): void {
+    this.hasReadError = false;
     this.store.setState({ rider, isExpired: false });
     rider.sync.startSyncing();
   }

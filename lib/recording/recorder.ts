@@ -155,7 +155,12 @@ export class Recorder {
 
   private needsTracking(): boolean {
     if (this.ride) return this.ride.needsTracking();
-    return this.hasReadError || this.store.getState().status === "starting";
+    // After a failed read, a ride may be in progress although none is loaded.
+    return (
+      this.hasReadError ||
+      this.dependencies.session.hasReadError ||
+      this.store.getState().status === "starting"
+    );
   }
 
   /** The previous rider's ride stays stored, and is recovered when they sign in again. */

@@ -220,6 +220,18 @@ describe("a restart with no screen", () => {
     expect(getRecorderState(process).distanceMeters).toBe(1505);
   });
 
+  test("keeps tracking when it cannot read who is signed in", async () => {
+    const phone = await recordKilometre();
+    vi.spyOn(phone.keyValueStore, "getItem").mockRejectedValue(
+      new Error("Disk I/O error"),
+    );
+    const process = launchHeadless(phone);
+
+    await playLeg(process, 1, { northMeters: 1000 });
+
+    expect(process.services.location.isTracking).toBe(true);
+  });
+
   test("adds nothing to a ride that was interrupted over four hours ago", async () => {
     const phone = await recordKilometre();
     skipSeconds(4 * 3600 + 1);
