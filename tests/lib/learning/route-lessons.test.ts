@@ -11,6 +11,8 @@ const LESSONS = [
   createLessonFixture("Helmets"),
   createLessonFixture("Doors", { route_features: ["bike_lane", "busy_road"] }),
   createLessonFixture("Paths", { route_features: ["shared_path"] }),
+  createLessonFixture("Entering", { route_features: ["roundabout"] }),
+  createLessonFixture("Exiting", { route_features: ["roundabout"] }),
 ];
 
 function selectIds(features, completedIds = []) {
@@ -21,6 +23,12 @@ function selectIds(features, completedIds = []) {
 describe("selectRouteLessons", () => {
   it("selects a lesson once when several features match it", () => {
     expect(selectIds(["busy_road", "bike_lane"])).toEqual(["doors"]);
+  });
+
+  it("leads with one lesson for each feature, the most hazardous first", () => {
+    const ids = selectIds(["shared_path", "roundabout"]);
+
+    expect(ids).toEqual(["entering", "paths", "exiting"]);
   });
 
   it("puts completed lessons last", () => {
