@@ -72,7 +72,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: "space-between",
     gap: SPACING.xxs,
   },
-  day: { flexGrow: 1, minWidth: 14, maxWidth: 19, gap: SPACING.xs },
+  day: { flexGrow: 1, width: 14, maxWidth: 19, gap: SPACING.xs },
   track: {
     justifyContent: "flex-end",
     height: BAR_HEIGHT,

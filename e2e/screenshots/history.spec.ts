@@ -93,7 +93,11 @@ test("long rides in miles, and uploads", async ({ page }) => {
 
 test("expired session and missing track", async ({ page }) => {
   const rider = await createRider(page, { weekly_goal_m: 10_000 });
-  await uploadRide(page, rider, { started_at: new Date().toISOString() });
+  // An old `updated_at` earns the badges with no celebration over the screen.
+  await uploadRide(page, rider, {
+    started_at: new Date().toISOString(),
+    updated_at: "2020-01-01T00:00:00.000Z",
+  });
   await launchSignedIn(page, { rider, url: "/history" });
   await captureWhenVisible(page, "Goal reached", "history-goal-reached");
 

@@ -18,8 +18,8 @@ export function getTotalsCard(page) {
 export function uploadRide(page, rider, overrides = {}) {
   const { id, ...ride } = createRideFixture(overrides);
   return callApi(page, rider, `PUT /rides/${id}`, {
-    ...ride,
     updated_at: ride.ended_at,
+    ...ride,
   });
 }
 
