@@ -67,7 +67,7 @@ export function DayBars({ days }: DayBarsProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   chart: {
-    flexGrow: 1,
+    flexGrow: 4,
     flexDirection: "row",
     justifyContent: "space-between",
     gap: SPACING.xxs,
