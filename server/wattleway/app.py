@@ -13,6 +13,7 @@ from wattleway.api import create_api
 from wattleway.auth.protocols import MailSender, PlatformTokenVerifier
 from wattleway.auth.purge import start_purge_scheduler
 from wattleway.core.body_limit import BodyLimitMiddleware
+from wattleway.core.cache_control import NoStoreMiddleware
 from wattleway.core.database import create_database_engine
 from wattleway.core.error_handlers import add_error_handlers
 from wattleway.core.logs import AccessLogMiddleware
@@ -52,6 +53,7 @@ def create_app(
     app.state.route_search_queue = SearchQueue(routing_service)
 
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(AccessLogMiddleware)
     add_error_handlers(app)

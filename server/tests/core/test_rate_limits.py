@@ -77,10 +77,20 @@ def test_counters_hold_no_address_in_clear_text(client, session):
     assert b"sam@example.com" not in keys
 
 
-def test_write_limit_applies_to_one_riders_writes_only(create_client, rider, other_rider):
+@pytest.fixture
+def client_at_write_limit(create_client, rider):
     client = create_client(writes_per_rider_per_minute=1)
     client.put("/me", json={}, headers=rider.headers)
+    return client
 
-    assert client.put("/me", json={}, headers=rider.headers).status_code == 429
-    assert client.get("/me", headers=rider.headers).status_code == 200
-    assert client.put("/me", json={}, headers=other_rider.headers).status_code == 200
+
+def test_write_above_the_riders_limit_returns_429(client_at_write_limit, rider):
+    assert client_at_write_limit.put("/me", json={}, headers=rider.headers).status_code == 429
+
+
+def test_write_limit_does_not_apply_to_reads(client_at_write_limit, rider):
+    assert client_at_write_limit.get("/me", headers=rider.headers).status_code == 200
+
+
+def test_write_limit_does_not_apply_to_another_rider(client_at_write_limit, other_rider):
+    assert client_at_write_limit.put("/me", json={}, headers=other_rider.headers).status_code == 200
