@@ -10,7 +10,7 @@ import typer
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
-from wattleway.core.database import create_database_engine
+from wattleway.core.database import create_database_engine, create_engine_or_exit
 from wattleway.core.settings import DatabaseSettings, load_settings
 from wattleway.database_setup import migrate_and_seed
 from wattleway.osm.reader import ExtractError
@@ -71,7 +71,7 @@ def run_map_build(
 ) -> None:
     """Build into ROAD_NETWORK_DIRECTORY and DATABASE_URL. Restart the server afterwards."""
     settings = load_settings(DatabaseSettings)
-    migrate_and_seed(create_database_engine(settings.database_url))
+    migrate_and_seed(create_engine_or_exit(settings.database_url))
     build_map_or_exit(extract_path, elevation_directory, settings)
 
 

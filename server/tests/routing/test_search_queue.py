@@ -19,6 +19,7 @@ class BlockingRoutingService:
         self.release_event = threading.Event()
 
     def find_route_options(self, _start, destination):
+        # A timeout sets the event too, so a starved request fails its test instead of hanging.
         if destination.lon < 150 and not self.release_event.wait(TIMEOUT_SECONDS):
             self.release_event.set()
         return []

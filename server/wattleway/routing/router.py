@@ -4,13 +4,18 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request
 
-from wattleway.core.dependencies import limit_route_searches
+from wattleway.core.dependencies import create_client_limiter
 from wattleway.core.errors import describe_errors
 from wattleway.core.geo import parse_nsw_coordinate
+from wattleway.core.rate_limits import RateLimit
 from wattleway.routing.schemas import RouteOption
 from wattleway.routing.search_queue import SearchQueue
 
 router = APIRouter(tags=["routing"])
+
+limit_route_searches = create_client_limiter(
+    lambda settings: RateLimit("route_search", settings.route_searches_per_client_per_minute)
+)
 
 
 @router.get("/routes", dependencies=[Depends(limit_route_searches)], responses=describe_errors(429))
