@@ -55,8 +55,3 @@ def create_client_limiter(get_limit: Callable[[Settings], RateLimit]) -> Callabl
             )
 
     return enforce_client_limit
-
-
-limit_route_searches = create_client_limiter(
-    lambda settings: RateLimit("route_search", settings.route_searches_per_client_per_minute)
-)
