@@ -138,6 +138,7 @@ test("account deletion leaves no rows and no local data", async ({ page }) => {
   expect(await findLocalData(page, new RegExp(ride.id))).not.toEqual([]);
 
   await pressButton(page, "Delete account");
+  await page.getByRole("checkbox", { name: "I understand" }).click();
   await pressButton(page, "Delete forever");
 
   await expect(page.getByText("Account deleted")).toBeVisible();

@@ -21,7 +21,7 @@ const BACKUP_ICONS: Record<BackupState, { name: IconName; color: ColorName }> =
     refusedChanges: { name: "cloud-alert", color: "error" },
     unsentRides: { name: "cloud-upload", color: "warning" },
     expired: { name: "cloud-lock", color: "warning" },
-    offline: { name: "cloud-off-outline", color: "muted" },
+    offline: { name: "wifi-off", color: "muted" },
     syncing: { name: "cloud-sync", color: "muted" },
     failed: { name: "cloud-alert", color: "warning" },
     synced: { name: "cloud-check", color: "accent" },

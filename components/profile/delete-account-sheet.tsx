@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailureNotice } from "@/components/account/failure-notice";
@@ -14,6 +14,8 @@ import {
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useIsSessionExpired, useRider } from "@/hooks/use-rider";
+
+import { Acknowledgement } from "./acknowledgement";
 
 interface DeleteAccountSheetProps {
   onCancel: () => void;
@@ -69,18 +71,24 @@ function DeletionButtons({
   const { t } = useTranslation();
   const { session } = useAppCore();
   const isOnline = useIsOnline();
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const { isBusy, runOperation } = deletion;
   const failure = isOnline ? deletion.failure : ({ kind: "offline" } as const);
 
   return (
     <>
+      <Acknowledgement
+        label={t("account.deletion.acknowledgement")}
+        isChecked={isAcknowledged}
+        onChange={setIsAcknowledged}
+      />
       {failure && <FailureNotice failure={failure} />}
       <ButtonRow
         primary={{
           label: t("account.deletion.confirm"),
           variant: "destructive",
           isBusy,
-          isDisabled: !isOnline,
+          isDisabled: !isOnline || !isAcknowledged,
           onPress: () => runOperation(() => session.deleteAccount()),
         }}
         secondary={{

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Switch, View } from "react-native";
 
 import { FailureNotice } from "@/components/account/failure-notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -8,7 +7,6 @@ import { useUnits } from "@/hooks/use-profile";
 import { useProfileEditor } from "@/hooks/use-profile-editor";
 import { useRider } from "@/hooks/use-rider";
 import { useSetting } from "@/hooks/use-setting";
-import { useTheme } from "@/hooks/use-theme";
 import type { Units } from "@/lib/format/measurements";
 import type { Appearance } from "@/lib/settings/settings-store";
 
@@ -17,6 +15,7 @@ import { SettingsRow } from "./settings-row";
 
 const UNITS: readonly Units[] = ["km", "mi"];
 const APPEARANCES: readonly Appearance[] = ["system", "light", "dark"];
+const VOICE_STATES = ["on", "off"] as const;
 
 export function PreferenceSettings(): ReactNode {
   const { t } = useTranslation();
@@ -78,33 +77,22 @@ function AppearanceRow(): ReactNode {
   );
 }
 
-/** The whole row is the control, because a switch alone is smaller than the minimum touch target. */
 function VoiceRow(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isEnabled, setIsEnabled] = useSetting("isVoiceEnabled");
+  const label = t("account.profile.voice.label");
 
   return (
-    <SettingsRow
-      role="switch"
-      aria-checked={isEnabled}
-      icon={isEnabled ? "volume-high" : "volume-off"}
-      label={t("account.profile.voice.label")}
-      hint={t("account.profile.voice.hint")}
-      onPress={() => setIsEnabled(!isEnabled)}
-      accessory={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isEnabled}
-            thumbColor={colors.onFeature}
-            trackColor={{ true: colors.accent, false: colors.border }}
-          />
-        </View>
-      }
-    />
+    <SettingsRow icon={isEnabled ? "volume-high" : "volume-off"} label={label}>
+      <SegmentedControl
+        label={label}
+        options={VOICE_STATES.map((value) => ({
+          value,
+          label: t(`account.profile.voice.${value}`),
+        }))}
+        selectedValue={isEnabled ? "on" : "off"}
+        onSelect={(value) => setIsEnabled(value === "on")}
+      />
+    </SettingsRow>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: "none" },
-});

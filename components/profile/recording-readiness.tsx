@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { DisclosureSheet } from "@/components/record/location-disclosure";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Tag } from "@/components/ui/tag";
 import type { Tone } from "@/components/ui/tone";
@@ -11,7 +12,6 @@ import { useLocationPermission } from "@/hooks/use-location";
 import { useServices } from "@/hooks/use-services";
 import type { LocationPermission } from "@/lib/location/location-service";
 
-import { BackgroundPermissionSheet } from "./background-permission-sheet";
 import { SettingsGroup } from "./settings-group";
 import { SettingsRow } from "./settings-row";
 
@@ -90,7 +90,10 @@ function PermissionButton({
             onPress={() => setIsSheetOpen(true)}
           />
           {isSheetOpen && (
-            <BackgroundPermissionSheet onClose={() => setIsSheetOpen(false)} />
+            <DisclosureSheet
+              onAccept={() => void location.requestBackgroundPermission()}
+              onClose={() => setIsSheetOpen(false)}
+            />
           )}
         </>
       );

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { type AccessibilityProps, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -11,16 +11,13 @@ import { SPACING } from "@/constants/theme";
 const TILE_SIZE = 36;
 export const ROW_TEXT_INDENT = SPACING.card + TILE_SIZE + SPACING.md;
 
-interface SettingsRowProps
-  extends PropsWithChildren, Pick<AccessibilityProps, "role" | "aria-checked"> {
+interface SettingsRowProps extends PropsWithChildren {
   icon: IconName;
   tone?: Tone;
   label: string;
   hint?: string;
   /** Shown beside the label, or below it when large text does not fit. */
   value?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
-  accessory?: ReactNode;
   onPress?: () => void;
 }
 
@@ -31,10 +28,8 @@ export function SettingsRow({
   label,
   hint,
   value,
-  accessory = <Icon name="chevron-right" color="muted" />,
   onPress,
   children,
-  ...accessibilityProps
 }: SettingsRowProps): ReactNode {
   const content = (
     <View style={styles.content}>
@@ -55,13 +50,9 @@ export function SettingsRow({
 
   if (onPress) {
     return (
-      <Touchable
-        onPress={() => onPress()}
-        style={styles.row}
-        {...accessibilityProps}
-      >
+      <Touchable onPress={() => onPress()} style={styles.row}>
         {content}
-        {accessory}
+        <Icon name="chevron-right" color="muted" />
       </Touchable>
     );
   }

@@ -88,6 +88,8 @@ test("profile", async ({ page }) => {
   await setPreviewControl(page, "Network", "Offline");
   await captureScreen(page, "account-deletion-offline");
   await setPreviewControl(page, "Network", "Online");
+  await page.getByRole("checkbox", { name: "I understand" }).click();
+  await captureScreen(page, "account-deletion-acknowledged");
   await pressButton(page, "Delete forever");
   await expect(page.getByText("Account deleted")).toBeVisible();
   await captureScreen(page, "account-deletion-done");

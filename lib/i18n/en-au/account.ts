@@ -108,10 +108,7 @@ export const account = {
       light: "Light",
       dark: "Dark",
     },
-    voice: {
-      label: "Voice directions",
-      hint: "Speaks each turn of a route.",
-    },
+    voice: { label: "Voice directions", on: "On", off: "Off" },
     about: "About",
     version: "Version",
   },
@@ -186,7 +183,8 @@ export const account = {
     action: "Delete account",
     title: "Delete your account?",
     message:
-      "This erases your profile, rides, badges and lesson progress from our server and from this phone. It can’t be undone.",
+      "This erases your profile, rides, badges and lesson progress from our server and from this phone.",
+    acknowledgement: "I understand this can’t be undone",
     confirm: "Delete forever",
     signInFirst: "To confirm that it’s you, sign in again first.",
     doneTitle: "Account deleted",

@@ -47,14 +47,25 @@ describe("sign-out", () => {
 });
 
 describe("account deletion", () => {
-  async function openConfirmation() {
+  async function acknowledgeDeletion() {
     const app = await renderSignedIn({ url });
     await pressControl("Delete account");
+    await pressControl(/^I understand/, "checkbox");
     return { ...app, http: app.services.http };
   }
 
+  it("is disabled until the rider acknowledges that it is permanent", async () => {
+    await renderSignedIn({ url });
+
+    await pressControl("Delete account");
+
+    expect(
+      screen.getByRole("button", { name: "Delete forever" }),
+    ).toBeDisabled();
+  });
+
   it("deletes the account after a confirmation", async () => {
-    const { http } = await openConfirmation();
+    const { http } = await acknowledgeDeletion();
 
     await pressControl("Delete forever");
 
@@ -63,7 +74,7 @@ describe("account deletion", () => {
   });
 
   it("keeps the account when it is cancelled", async () => {
-    const { http } = await openConfirmation();
+    const { http } = await acknowledgeDeletion();
 
     await pressControl("Cancel");
 
@@ -71,7 +82,7 @@ describe("account deletion", () => {
   });
 
   it("is disabled offline", async () => {
-    const { services } = await openConfirmation();
+    const { services } = await acknowledgeDeletion();
 
     await setOnline(services, false);
 
@@ -81,7 +92,7 @@ describe("account deletion", () => {
   });
 
   it("keeps the rider signed in when the server fails", async () => {
-    const { http, core } = await openConfirmation();
+    const { http, core } = await acknowledgeDeletion();
     http.failRequests("DELETE /me", { status: 503 });
 
     await pressControl("Delete forever");
@@ -91,7 +102,7 @@ describe("account deletion", () => {
   });
 
   it("reports success when only the response was lost", async () => {
-    const { http } = await openConfirmation();
+    const { http } = await acknowledgeDeletion();
     http.failRequests("DELETE /me", "lost-response");
 
     await pressControl("Delete forever");
@@ -101,7 +112,7 @@ describe("account deletion", () => {
   });
 
   it("cannot be closed during the request", async () => {
-    const { http } = await openConfirmation();
+    const { http } = await acknowledgeDeletion();
     http.holdResponses("DELETE /me");
     await pressControl("Delete forever");
 
@@ -111,7 +122,7 @@ describe("account deletion", () => {
   });
 
   it("sends a rider whose session has expired to Sign-in", async () => {
-    await expireSession(await openConfirmation());
+    await expireSession(await acknowledgeDeletion());
 
     await pressControl("Sign in");
 

@@ -99,7 +99,7 @@ describe("settings", () => {
   it("switches voice directions off", async () => {
     const { core } = await renderApp({ url });
 
-    await pressControl(/Voice directions/, "switch");
+    await pressControl("Off", "radio");
 
     expect(core.settings.getState().isVoiceEnabled).toBe(false);
   });
