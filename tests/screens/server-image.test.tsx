@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { render } from "expo-router/testing-library";
 import { Text } from "react-native";
-import { Circle } from "react-native-svg";
+import { Circle, Text as SvgText } from "react-native-svg";
 
 import { AppProviders } from "@/components/shell/app-providers";
 import { ServerImage } from "@/components/ui/server-image";
@@ -13,6 +13,8 @@ import { createFakeServices } from "../support/create-fake-services";
 
 const IMAGES = {
   "wheel.svg": '<svg viewBox="0 0 300 100"><circle r="40"/></svg>',
+  "sign.svg":
+    '<svg viewBox="0 0 1 1"><g><text>Stop &amp; look &lt;1&#160;m</text></g></svg>',
   "unparsable.svg": '<svg viewBox="0 0 1 1"><g></svg>',
   "unrenderable.svg": '<svg viewBox="0 0 1 1"><polygon points="7"/></svg>',
   "photo.jpg": "JPEG",
@@ -42,6 +44,14 @@ it("draws an SVG", async () => {
   await renderImage("wheel.svg");
 
   expect(screen.UNSAFE_getByType(Circle).props.r).toBe(40);
+});
+
+it("decodes the character references in an SVG's text", async () => {
+  await renderImage("sign.svg");
+
+  expect(screen.UNSAFE_getByType(SvgText).props.children).toEqual([
+    "Stop & look <1\u00a0m",
+  ]);
 });
 
 it("takes the aspect ratio of an SVG", async () => {
