@@ -39,11 +39,10 @@ export function CodeInput({
           </View>
         ))}
       </View>
-      {/* `maxLength` would truncate a pasted "123 456". */}
+      {/* `maxLength` would truncate a pasted "123 456", and `caretHidden` would disable the paste menu. */}
       <TextInput
         aria-label={t("account.code.label")}
         autoFocus
-        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance={scheme}

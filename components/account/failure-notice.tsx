@@ -22,12 +22,14 @@ export function FailureNotice({
   const title = t(`account.failure.${failure.kind}.title`);
   const delayMinutes = Math.ceil((failure.retryAfterSeconds ?? 0) / 60);
   const isTransient = isConnectionFailure(failure);
+  const connectionIcon =
+    failure.kind === "offline" ? "wifi-off" : "cloud-alert";
   useAnnouncement(title);
 
   return (
     <Notice
       tone={isTransient ? "warning" : "error"}
-      icon={isTransient ? "cloud-off-outline" : "alert-circle"}
+      icon={isTransient ? connectionIcon : "alert-circle"}
       title={title}
       message={t(`account.failure.${failure.kind}.message`, {
         delay: formatDuration(delayMinutes * 60),

@@ -36,17 +36,7 @@ export function SignInLayout({
   return (
     <Screen>
       {isKeyboardOpen ? (
-        <HeaderBar>
-          <IconButton {...backButton} />
-          <AppText
-            role="heading"
-            variant="section"
-            numberOfLines={1}
-            style={styles.headerTitle}
-          >
-            {title}
-          </AppText>
-        </HeaderBar>
+        <CompactHeader title={title} backButton={backButton} />
       ) : (
         <View style={[styles.backdrop, { height: insets.top }]} />
       )}
@@ -73,6 +63,26 @@ export function SignInLayout({
         </View>
       </ScrollView>
     </Screen>
+  );
+}
+
+function CompactHeader({
+  title,
+  backButton,
+}: Pick<SignInLayoutProps, "title" | "backButton">): ReactNode {
+  const styles = useStyles();
+  return (
+    <HeaderBar>
+      <IconButton {...backButton} />
+      <AppText
+        role="heading"
+        variant="section"
+        numberOfLines={1}
+        style={styles.headerTitle}
+      >
+        {title}
+      </AppText>
+    </HeaderBar>
   );
 }
 

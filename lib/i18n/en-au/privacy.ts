@@ -29,7 +29,7 @@ export const privacy = {
     },
     usage: {
       title: "Usage counts",
-      text: "We count app launches, route searches, rides started and saved, lessons completed, badges earned and GPX exports. Each is one daily total for everyone, with no account, phone or location attached.\n\nTo limit abuse, the server keeps a scrambled form of your network address for up to two hours.",
+      text: "We count app launches, route searches, rides started and saved, lessons completed, badges earned and GPX exports. Each is one daily total for everyone, with no account, phone or location attached.\n\nTo limit abuse, the server keeps a scrambled form of your network address, and of any e-mail address that asks for a code, for up to two hours.",
     },
     others: {
       title: "Other companies",
@@ -46,7 +46,7 @@ export const privacy = {
       openStreetMap: {
         title: "Routes and places",
         site: "openstreetmap.org",
-        text: "© OpenStreetMap contributors, under the Open Database Licence. Some regional data is © OpenMapTiles.",
+        text: "© OpenStreetMap contributors, under the Open Database Licence. Some regional data is ©\u00a0OpenMapTiles.",
       },
       geoNames: {
         title: "Suburbs and towns",
