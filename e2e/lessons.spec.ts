@@ -4,7 +4,13 @@ import {
   launchSignedIn,
   signInWithEmailCode,
 } from "./support/account";
-import { fetchLesson, getCourseRow, takeLesson } from "./support/learn";
+import {
+  fetchLesson,
+  getCourseRow,
+  readCards,
+  selectAnswer,
+  takeLesson,
+} from "./support/learn";
 import {
   openTab,
   pressButton,
@@ -54,6 +60,26 @@ test("a guest who signs in after a pass keeps it and sees its badge", async ({
   await expect
     .poll(() => callApi(page, rider, "GET /progress"))
     .toMatchObject([{ lesson_id: lesson.id }]);
+});
+
+test("double taps skip neither an answer's feedback nor the result", async ({
+  page,
+}) => {
+  const lesson = await fetchLesson(page, "helmets");
+  await page.goto(`/lessons/${lesson.id}`);
+  await readCards(page, lesson);
+
+  for (const question of lesson.questions) {
+    await selectAnswer(page, question, { isCorrect: true });
+    await page.getByRole("button", { name: "Check answer" }).dblclick();
+    await page
+      .getByRole("button", { name: /Next question|See your result/ })
+      .dblclick();
+  }
+
+  await expect(
+    page.getByRole("heading", { name: "Full marks!" }),
+  ).toBeVisible();
 });
 
 test("a horizontal swipe shows the next card", async ({ page }) => {

@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 
 import type { Rider } from "@/lib/auth/rider";
 
-import { usePullToRefresh } from "./use-pull-to-refresh";
+import { type PullToRefresh, usePullToRefresh } from "./use-pull-to-refresh";
 
-interface HistoryRefresh extends ReturnType<typeof usePullToRefresh> {
+interface HistoryRefresh extends PullToRefresh {
   /** True from a refresh whose pull failed until any pull succeeds. */
   hasFailed: boolean;
 }

@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from "react-native";
 
 import { useTheme } from "./use-theme";
 
-interface PullToRefresh {
+export interface PullToRefresh {
   /** True only during a refresh that the rider started. */
   isRefreshing: boolean;
   startRefresh: () => void;

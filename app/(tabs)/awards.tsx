@@ -1,59 +1,29 @@
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AwardsHeader } from "@/components/awards/awards-header";
-import { AwardsPlaceholder } from "@/components/awards/awards-placeholder";
-import { BadgeGrid } from "@/components/awards/badge-grid";
-import { BadgeSheet } from "@/components/awards/badge-sheet";
+import { BadgeBrowser } from "@/components/awards/badge-browser";
+import { FirstPullState } from "@/components/download/first-pull-state";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
-import { useAwardsStatus, useRefreshAwards } from "@/hooks/use-awards-status";
-import { useBadgeCollection } from "@/hooks/use-badges";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { useRider } from "@/hooks/use-rider";
+import { useSyncStatus } from "@/hooks/use-sync-status";
 
 export default function AwardsScreen(): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const status = useAwardsStatus();
-  const collection = useBadgeCollection();
-  const { isRefreshing, startRefresh, refreshControl } =
-    usePullToRefresh(useRefreshAwards());
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedEntry = collection.entries.find(
-    ({ badge }) => badge.id === selectedId,
-  );
+  const isGuest = useRider() === null;
+  const { hasCompletedFirstPull } = useSyncStatus();
 
   return (
     <Screen>
       <TabHeader title={t("common.tabs.awards")} />
-      {status === "ready" && collection.entries.length > 0 ? (
-        <BadgeGrid
-          collection={collection}
-          header={
-            <AwardsHeader
-              collection={collection}
-              onSelect={setSelectedId}
-              onRetry={startRefresh}
-            />
-          }
-          refreshControl={refreshControl}
-          onSelect={setSelectedId}
-        />
+      {/* Before the first pull, earned badges would appear locked. */}
+      {isGuest || hasCompletedFirstPull ? (
+        <BadgeBrowser />
       ) : (
-        <AwardsPlaceholder
-          status={status}
-          isRetrying={isRefreshing}
-          onRetry={startRefresh}
-        />
-      )}
-      {selectedEntry && isFocused && (
-        <BadgeSheet
-          entry={selectedEntry}
-          collection={collection}
-          onSelect={setSelectedId}
-          onClose={() => setSelectedId(null)}
-        />
+        <ScrollBody>
+          <FirstPullState subject="awards" />
+        </ScrollBody>
       )}
     </Screen>
   );

@@ -3,14 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { RefreshFailureNotice } from "@/components/download/refresh-failure-notice";
 import { AppText } from "@/components/ui/app-text";
 import { OverlayTheme } from "@/components/ui/app-theme";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SIZE, SPACING } from "@/constants/theme";
 import { useBadgeDefinitions } from "@/hooks/use-badges";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useRider } from "@/hooks/use-rider";
 import type { Badge } from "@/lib/api/types";
 import type {
@@ -39,7 +38,7 @@ export function AwardsHeader({
 
   return (
     <View style={styles.header}>
-      {hasFailed && <RefreshNotice onRetry={onRetry} />}
+      {hasFailed && <RefreshFailureNotice subject="awards" onRetry={onRetry} />}
       {nextEntry && isGuest && <GuestInvitation badge={nextEntry.badge} />}
       {nextEntry && !isGuest && (
         <NextBadgeCard
@@ -49,20 +48,6 @@ export function AwardsHeader({
       )}
       {!nextEntry && newestEntry && <AllEarnedCard badge={newestEntry.badge} />}
     </View>
-  );
-}
-
-function RefreshNotice({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  return (
-    <Notice
-      tone="neutral"
-      icon={isOnline ? "cloud-alert" : "wifi-off"}
-      title={t(isOnline ? "awards.refreshFailed.title" : "common.offline")}
-      message={t("awards.refreshFailed.message")}
-      action={{ label: t("common.retry"), onPress: onRetry }}
-    />
   );
 }
 

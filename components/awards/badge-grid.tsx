@@ -1,21 +1,19 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { useScrollToTop } from "expo-router";
+import { memo, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type RefreshControlProps,
-  SectionList,
-  StyleSheet,
-  View,
-} from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
+import { useContentRefresh } from "@/hooks/use-content-refresh";
 import type {
   BadgeCollection,
   BadgeEntry,
 } from "@/lib/badges/badge-collection";
 
+import { AwardsHeader } from "./awards-header";
 import { BadgeTile } from "./badge-tile";
 
 const MAX_COLUMN_COUNT = 3;
@@ -25,8 +23,6 @@ const CAPTION_SAMPLE = "00 Mmm 0000";
 
 interface BadgeGridProps {
   collection: BadgeCollection;
-  header: ReactElement;
-  refreshControl: ReactElement<RefreshControlProps>;
   onSelect: (badgeId: string) => void;
 }
 
@@ -63,13 +59,15 @@ function createSections(
     }));
 }
 
-export function BadgeGrid({
+export const BadgeGrid = memo(function BadgeGrid({
   collection,
-  header,
-  refreshControl,
   onSelect,
 }: BadgeGridProps): ReactNode {
   const { t } = useTranslation();
+  const { refreshControl, startRefresh } = useContentRefresh();
+  const listRef = useRef<SectionList<BadgeEntry[], GridSection>>(null);
+  useScrollToTop(listRef);
+
   const [minTileWidth, setMinTileWidth] = useState(0);
   const rowWidth = useSafeAreaFrame().width - 2 * SPACING.lg + TILE_GAP;
   const fittingCount = Math.floor(rowWidth / (minTileWidth + TILE_GAP));
@@ -80,11 +78,18 @@ export function BadgeGrid({
     <>
       <CaptionSample onMeasure={setMinTileWidth} />
       <SectionList
+        ref={listRef}
         sections={createSections(collection, columnCount)}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <AwardsHeader
+            collection={collection}
+            onSelect={onSelect}
+            onRetry={startRefresh}
+          />
+        }
         renderSectionHeader={({ section: { key, count } }) => (
           <View style={styles.sectionHeader}>
             <SectionHeader
@@ -99,7 +104,7 @@ export function BadgeGrid({
       />
     </>
   );
-}
+});
 
 interface TileRowProps extends Pick<BadgeGridProps, "onSelect"> {
   entries: BadgeEntry[];

@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -10,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useBadgeInputs } from "@/hooks/use-badges";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useOpenRecord } from "@/hooks/use-open-record";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Badge } from "@/lib/api/types";
@@ -26,7 +26,8 @@ import { BadgeArtwork } from "./badge-artwork";
 import { BadgeLadder } from "./badge-ladder";
 import { ProgressRing } from "./progress-ring";
 
-const RING_SHARE_OF_WINDOW_HEIGHT = 0.205;
+const REGULAR_RING_SIZE = 172;
+const COMPACT_RING_SIZE = 96;
 const ARTWORK_SHARE_OF_RING = 0.7;
 
 interface BadgeSheetProps {
@@ -44,9 +45,7 @@ export function BadgeSheet({
 }: BadgeSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ringSize = Math.round(
-    useSafeAreaFrame().height * RING_SHARE_OF_WINDOW_HEIGHT,
-  );
+  const ringSize = useIsCompact() ? COMPACT_RING_SIZE : REGULAR_RING_SIZE;
   const { badge } = entry;
   const isLocked = entry.status === "locked";
   const steps = listLadderSteps(collection, badge);

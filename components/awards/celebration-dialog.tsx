@@ -9,6 +9,7 @@ import {
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useAnnounceBadges } from "@/hooks/use-celebration";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
@@ -81,6 +82,7 @@ export function CelebrationDialog({
           style={styles.button}
         />
       </View>
+      <DoubleTapGuard />
     </Animated.View>
   );
 }

@@ -12,6 +12,7 @@ import type { WeekDay } from "@/lib/history/weeks";
 
 const BAR_HEIGHT = 60;
 const BAR_RADIUS = 6;
+const MIN_CHART_WIDTH = 110;
 
 interface DayBarsProps {
   days: readonly WeekDay[];
@@ -67,12 +68,14 @@ export function DayBars({ days }: DayBarsProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   chart: {
+    // With no basis, Yoga measures the bars at their widest, and wraps the chart on a narrow phone.
+    flexBasis: MIN_CHART_WIDTH,
     flexGrow: 4,
     flexDirection: "row",
     justifyContent: "space-between",
     gap: SPACING.xxs,
   },
-  day: { flexGrow: 1, width: 14, maxWidth: 19, gap: SPACING.xs },
+  day: { flex: 1, maxWidth: 19, gap: SPACING.xs },
   track: {
     justifyContent: "flex-end",
     height: BAR_HEIGHT,

@@ -2,16 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import emptyHistoryIllustration from "@/assets/illustrations/empty-history.svg";
+import { FirstPullState } from "@/components/download/first-pull-state";
 import { StateMessage } from "@/components/ui/state-message";
 import { useOpenRecord } from "@/hooks/use-open-record";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
-import { FirstPullState } from "./first-pull-state";
-
 export function EmptyState(): ReactNode {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  if (!useSyncStatus().hasCompletedFirstPull) return <FirstPullState />;
+  if (!useSyncStatus().hasCompletedFirstPull) {
+    return <FirstPullState subject="history" />;
+  }
 
   return (
     <StateMessage

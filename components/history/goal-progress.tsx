@@ -60,19 +60,30 @@ export function GoalProgress({
         </AppText>
       </View>
       <ProgressBar fraction={distanceMeters / goalMeters} label={progress} />
-      <View style={styles.statusRow}>
-        {isReached && <Icon name="check-circle" size={16} color="accent" />}
-        <AppText
-          variant="secondary"
-          weight={isReached ? "bold" : "medium"}
-          color={isReached ? "accent" : "muted"}
-          style={styles.status}
-        >
-          {status}
-        </AppText>
-        <Icon name="pencil" size={16} color="accent" />
-      </View>
+      <StatusRow status={status} isReached={isReached} />
     </Touchable>
+  );
+}
+
+interface StatusRowProps {
+  status: string;
+  isReached: boolean;
+}
+
+function StatusRow({ status, isReached }: StatusRowProps): ReactNode {
+  return (
+    <View style={styles.statusRow}>
+      {isReached && <Icon name="check-circle" size={16} color="accent" />}
+      <AppText
+        variant="secondary"
+        weight={isReached ? "bold" : "medium"}
+        color={isReached ? "accent" : "muted"}
+        style={styles.status}
+      >
+        {status}
+      </AppText>
+      <Icon name="pencil" size={16} color="accent" />
+    </View>
   );
 }
 

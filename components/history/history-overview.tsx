@@ -16,6 +16,7 @@ interface HistoryOverviewProps {
   rider: Rider;
   todayMs: number;
   hasRefreshFailed: boolean;
+  onRetryRefresh: () => void;
   onEditGoal: () => void;
 }
 
@@ -23,6 +24,7 @@ export function HistoryOverview({
   rider,
   todayMs,
   hasRefreshFailed,
+  onRetryRefresh,
   onEditGoal,
 }: HistoryOverviewProps): ReactNode {
   const rides = useRides();
@@ -35,7 +37,10 @@ export function HistoryOverview({
 
   return (
     <View style={styles.overview}>
-      <PullNotice hasRefreshFailed={hasRefreshFailed} />
+      <PullNotice
+        hasRefreshFailed={hasRefreshFailed}
+        onRetry={onRetryRefresh}
+      />
       <RefusedRidesNotice rider={rider} />
       {hasRides && <TotalsCard totals={totals} />}
       {hasRides && <WeekCard week={week} onEditGoal={onEditGoal} />}

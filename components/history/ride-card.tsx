@@ -60,17 +60,7 @@ export const RideCard = memo(function RideCard({
     >
       <TrackThumbnail outline={ride.outline} />
       <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <AppText
-            variant="row"
-            weight="bold"
-            numberOfLines={2}
-            style={styles.content}
-          >
-            {ride.title}
-          </AppText>
-          <Icon name="chevron-right" color="muted" />
-        </View>
+        <TitleRow title={ride.title} />
         <AppText variant="secondary" color="muted">
           {times}
         </AppText>
@@ -86,6 +76,22 @@ export const RideCard = memo(function RideCard({
     </Card>
   );
 });
+
+function TitleRow({ title }: { title: string }): ReactNode {
+  return (
+    <View style={styles.titleRow}>
+      <AppText
+        variant="row"
+        weight="bold"
+        numberOfLines={2}
+        style={styles.content}
+      >
+        {title}
+      </AppText>
+      <Icon name="chevron-right" color="muted" />
+    </View>
+  );
+}
 
 interface IconFigureProps {
   icon: IconName;

@@ -34,7 +34,7 @@ function createSection(month: RideMonth): MonthSection {
 export function RideList({ rider, onEditGoal }: RideListProps): ReactNode {
   const rides = useRides();
   const todayMs = useTodayMs();
-  const { refreshControl, hasFailed } = useHistoryRefresh(rider);
+  const { refreshControl, hasFailed, startRefresh } = useHistoryRefresh(rider);
   const sections = useMemo(
     () => groupRidesByMonth(rides).map(createSection),
     [rides],
@@ -62,6 +62,7 @@ export function RideList({ rider, onEditGoal }: RideListProps): ReactNode {
           rider={rider}
           todayMs={todayMs}
           hasRefreshFailed={hasFailed}
+          onRetryRefresh={startRefresh}
           onEditGoal={onEditGoal}
         />
       }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
+import { RefreshFailureNotice } from "@/components/download/refresh-failure-notice";
 import { Notice } from "@/components/ui/notice";
 import { useBackup } from "@/hooks/use-backup";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useIsSessionExpired } from "@/hooks/use-rider";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { Rider } from "@/lib/auth/rider";
@@ -13,33 +13,29 @@ import { listEntries, type SyncQueueState } from "@/lib/sync/sync-queue";
 
 interface PullNoticeProps {
   hasRefreshFailed: boolean;
+  onRetry: () => void;
 }
 
 /** Gives the main reason, if any, why the list may lack rides from the account. */
-export function PullNotice({ hasRefreshFailed }: PullNoticeProps): ReactNode {
+export function PullNotice({
+  hasRefreshFailed,
+  onRetry,
+}: PullNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isExpired = useIsSessionExpired();
   const { hasCompletedFirstPull } = useSyncStatus();
 
   if (isExpired) return <SessionExpiredNotice />;
   if (hasRefreshFailed) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="cloud-off-outline"
-        title={t(isOnline ? "history.refresh.failedTitle" : "common.offline")}
-        message={t("history.refresh.failedMessage")}
-      />
-    );
+    return <RefreshFailureNotice subject="history" onRetry={onRetry} />;
   }
   if (hasCompletedFirstPull) return null;
   return (
     <Notice
       tone="neutral"
       icon="cloud-download-outline"
-      title={t("history.firstPull.incompleteTitle")}
-      message={t("history.firstPull.incompleteMessage")}
+      title={t("history.download.incomplete.title")}
+      message={t("history.download.incomplete.message")}
     />
   );
 }

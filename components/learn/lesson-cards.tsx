@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { ActionBar } from "@/components/ui/action-bar";
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePager } from "@/hooks/use-pager";
 import type { Lesson } from "@/lib/api/types";
@@ -32,13 +33,10 @@ export function LessonCards({
     label: t("common.back"),
     onPress: () => showPage(pageIndex - 1),
   };
-  const forwardButton =
-    pageIndex < count - 1
-      ? {
-          label: t("learn.lesson.next"),
-          onPress: () => showPage(pageIndex + 1),
-        }
-      : { label: t("learn.lesson.startQuiz"), onPress: onStartQuiz };
+  const isLastCard = pageIndex === count - 1;
+  const forwardButton = isLastCard
+    ? { label: t("learn.lesson.startQuiz"), onPress: onStartQuiz }
+    : { label: t("learn.lesson.next"), onPress: () => showPage(pageIndex + 1) };
 
   return (
     <>
@@ -63,6 +61,7 @@ export function LessonCards({
           primary={forwardButton}
           secondary={pageIndex > 0 ? backButton : undefined}
         />
+        {isLastCard && <DoubleTapGuard />}
       </ActionBar>
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import type { Lesson } from "@/lib/api/types";
 import type { QuizResult } from "@/lib/learning/quiz";
 
@@ -44,6 +45,7 @@ export function LessonFlow({ lesson }: { lesson: Lesson }): ReactNode {
           onReview={() => setStage({ name: "cards" })}
         />
       )}
+      <DoubleTapGuard />
     </>
   );
 }

@@ -2,13 +2,11 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LoadingState } from "@/components/ui/loading-state";
+import { DownloadState } from "@/components/download/download-state";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StateMessage } from "@/components/ui/state-message";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useCourse } from "@/hooks/use-course";
-
-import { CoursePlaceholder } from "./course-placeholder";
 
 /** A lesson that is not cached may be new, so it counts as unknown only after a successful refresh. */
 export function MissingLesson(): ReactNode {
@@ -23,27 +21,26 @@ export function MissingLesson(): ReactNode {
     void course.refreshContent().then(() => setIsRefreshing(false));
   }, [course, isRefreshing]);
 
-  if (hasFailed) {
-    return (
-      <CoursePlaceholder
-        isRetrying={isRefreshing}
-        onRetry={() => setIsRefreshing(true)}
-      />
-    );
-  }
-  if (isRefreshing) return <LoadingState message={t("learn.loading")} />;
-
   return (
     <ScrollBody hasBottomInset>
-      <StateMessage
-        graphic={{ icon: "book-search-outline" }}
-        title={t("learn.notFound.title")}
-        message={t("learn.notFound.message")}
-        action={{
-          label: t("learn.notFound.action"),
-          onPress: () => router.dismissTo("/learn"),
-        }}
-      />
+      {hasFailed || isRefreshing ? (
+        <DownloadState
+          subject="learn"
+          hasFailed={hasFailed}
+          isRetrying={isRefreshing}
+          onRetry={() => setIsRefreshing(true)}
+        />
+      ) : (
+        <StateMessage
+          graphic={{ icon: "book-search-outline" }}
+          title={t("learn.notFound.title")}
+          message={t("learn.notFound.message")}
+          action={{
+            label: t("learn.notFound.action"),
+            onPress: () => router.dismissTo("/learn"),
+          }}
+        />
+      )}
     </ScrollBody>
   );
 }

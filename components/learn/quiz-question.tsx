@@ -5,6 +5,7 @@ import type { ScrollView } from "react-native";
 import { ActionBar } from "@/components/ui/action-bar";
 import { AppText } from "@/components/ui/app-text";
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { LessonQuestion } from "@/lib/api/types";
 
@@ -69,6 +70,7 @@ export function QuizQuestion({
           </AppText>
         )}
         <Button {...(isAnswered ? continueButton : checkButton)} />
+        {isAnswered && <DoubleTapGuard />}
       </ActionBar>
     </>
   );

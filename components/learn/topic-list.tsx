@@ -1,9 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { useScrollToTop } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
+import { RefreshFailureNotice } from "@/components/download/refresh-failure-notice";
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
+import { useContentRefresh } from "@/hooks/use-content-refresh";
 import { useLessonProgress } from "@/hooks/use-lesson-progress";
 import type { Course } from "@/lib/learning/course";
 import { findLessonToContinue } from "@/lib/learning/next-lesson";
@@ -14,25 +17,27 @@ import { TopicCard } from "./topic-card";
 
 interface TopicListProps {
   course: Course;
-  notice: ReactNode;
-  refreshControl: ScrollViewProps["refreshControl"];
+  hasRefreshFailed: boolean;
 }
 
 /** Every topic. The one with the next lesson is expanded unless the rider collapses it. */
 export function TopicList({
   course: { topics, lessons },
-  notice,
-  refreshControl,
+  hasRefreshFailed,
 }: TopicListProps): ReactNode {
   const { t } = useTranslation();
   const progressByLessonId = useLessonProgress();
   const nextLesson = findLessonToContinue(lessons, progressByLessonId);
+  const { refreshControl, startRefresh } = useContentRefresh();
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
   const [expansionByTopicId, setExpansionByTopicId] = useState(
     new Map<string, boolean>(),
   );
 
   return (
     <FlatList
+      ref={listRef}
       data={topics}
       renderItem={({ item: topic }) => (
         <TopicCard
@@ -53,7 +58,9 @@ export function TopicList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          {notice}
+          {hasRefreshFailed && (
+            <RefreshFailureNotice subject="learn" onRetry={startRefresh} />
+          )}
           <ContinueCard lessons={lessons} nextLesson={nextLesson} />
         </View>
       }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, Pressable } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { RADIUS } from "@/constants/theme";
@@ -12,19 +12,27 @@ import { RideMap } from "./ride-map";
 interface MapPreviewProps extends RideTrackState {
   /** Excludes the part behind the rounded corners of the body. */
   height: number;
+  /** Screen readers use the header's button for the same action. */
+  onPress?: () => void;
 }
 
 export function MapPreview({
   savedRide,
   isMissing,
   height,
+  onPress,
 }: MapPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
-    <View style={[styles.frame, { height: height + RADIUS.sheet }]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.frame, { height: height + RADIUS.sheet }]}
+    >
       {isMissing && <Icon name="map-marker-off" size={44} color="muted" />}
       {!isMissing && !savedRide && (
         <ActivityIndicator
@@ -39,7 +47,7 @@ export function MapPreview({
           isInteractive={false}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 

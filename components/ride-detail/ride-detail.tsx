@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import {
@@ -31,18 +32,24 @@ export function RideDetail({ ride, onDelete }: RideDetailProps): ReactNode {
   const trackState = useRideTrack(ride.id);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
 
-  return isMapExpanded && trackState.savedRide ? (
-    <FullScreenMap
-      track={trackState.savedRide}
-      onClose={() => setIsMapExpanded(false)}
-    />
-  ) : (
-    <DetailPage
-      ride={ride}
-      trackState={trackState}
-      onDelete={onDelete}
-      onExpandMap={() => setIsMapExpanded(true)}
-    />
+  return (
+    <>
+      {/* A rightward drag of the map must not become the iOS back swipe. */}
+      <Stack.Screen options={{ gestureEnabled: !isMapExpanded }} />
+      {isMapExpanded && trackState.savedRide ? (
+        <FullScreenMap
+          track={trackState.savedRide}
+          onClose={() => setIsMapExpanded(false)}
+        />
+      ) : (
+        <DetailPage
+          ride={ride}
+          trackState={trackState}
+          onDelete={onDelete}
+          onExpandMap={() => setIsMapExpanded(true)}
+        />
+      )}
+    </>
   );
 }
 
@@ -63,13 +70,14 @@ function DetailPage({
   const mapScrollLimit = mapHeight - insets.top - SIZE.header;
   const [isOverMap, setIsOverMap] = useState(true);
   const { savedRide, isMissing } = trackState;
+  const expandMap = savedRide ? onExpandMap : undefined;
 
   return (
     <>
       <DetailHeader
         title={ride.title}
         isOverMap={isOverMap}
-        onExpandMap={savedRide ? onExpandMap : undefined}
+        onExpandMap={expandMap}
         onDelete={onDelete}
       />
       <ScrollView
@@ -79,7 +87,7 @@ function DetailPage({
           setIsOverMap(nativeEvent.contentOffset.y < mapScrollLimit)
         }
       >
-        <MapPreview {...trackState} height={mapHeight} />
+        <MapPreview {...trackState} height={mapHeight} onPress={expandMap} />
         <View style={[styles.body, { marginBottom: insets.bottom }]}>
           <RideHeading ride={ride} />
           {isMissing && <MissingTrackNotice />}

@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ComponentProps, memo, type ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -31,42 +31,44 @@ export const SplitRow = memo(function SplitRow({
       aria-label={`${distance}, ${speed}, ${time}`}
       style={styles.row}
     >
-      <View style={styles.distance}>
-        <AppText
-          variant="secondary"
-          weight="semibold"
-          color="muted"
-          style={styles.digits}
-        >
-          {distance}
-        </AppText>
-      </View>
+      <Cell text={distance} weight="semibold" style={styles.distance} />
       <View aria-hidden style={styles.bar}>
         <ProgressBar fraction={fraction} label={speed} />
       </View>
-      <View style={styles.speed}>
-        <AppText
-          variant="secondary"
-          color="muted"
-          align="right"
-          style={styles.digits}
-        >
-          {speed}
-        </AppText>
-      </View>
-      <View style={styles.time}>
-        <AppText
-          variant="secondary"
-          weight="bold"
-          align="right"
-          style={styles.digits}
-        >
-          {time}
-        </AppText>
-      </View>
+      <Cell text={speed} align="right" style={styles.speed} />
+      <Cell
+        text={time}
+        weight="bold"
+        color="text"
+        align="right"
+        style={styles.time}
+      />
     </View>
   );
 });
+
+interface CellProps extends Pick<
+  ComponentProps<typeof AppText>,
+  "align" | "color" | "weight"
+> {
+  text: string;
+  style: ViewStyle;
+}
+
+function Cell({ text, style, ...textProps }: CellProps): ReactNode {
+  return (
+    <View style={style}>
+      <AppText
+        variant="secondary"
+        color="muted"
+        style={styles.digits}
+        {...textProps}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },

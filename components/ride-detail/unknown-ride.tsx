@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FirstPullState } from "@/components/history/first-pull-state";
+import { FirstPullState } from "@/components/download/first-pull-state";
 import { GuestState } from "@/components/history/guest-state";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollBody } from "@/components/ui/scroll-body";
@@ -23,7 +23,11 @@ export function UnknownRide(): ReactNode {
       <ScreenHeader title={t("history.detail.title")} onBack={goBack} />
       {rider ? (
         <ScrollBody hasBottomInset>
-          {hasCompletedFirstPull ? <NotFoundState /> : <FirstPullState />}
+          {hasCompletedFirstPull ? (
+            <NotFoundState />
+          ) : (
+            <FirstPullState subject="history" />
+          )}
         </ScrollBody>
       ) : (
         <GuestState />

@@ -30,14 +30,12 @@ export function MetricRow({
           key={label}
           accessible
           aria-label={[label, value, unit].join(" ").trim()}
-          style={[styles.column, !isDense && styles.equalColumn]}
+          style={[
+            styles.column,
+            isDense ? styles.denseColumn : styles.equalColumn,
+          ]}
         >
-          <AppText
-            variant="label"
-            color="muted"
-            align="center"
-            style={isDense && styles.denseLabel}
-          >
+          <AppText variant="label" color="muted" align="center">
             {label}
           </AppText>
           <Figure value={value} unit={unit} align="center" />
@@ -63,7 +61,8 @@ const useStyles = createStylesHook((colors) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.divider,
   },
-  equalColumn: { minWidth: "33%" },
+  // Three columns leave no free space, which would go to the widest figure and misalign stacked rows.
+  equalColumn: { minWidth: "33.3%", marginRight: 1 },
   // As wide as a typical figure, so that columns are equal at the default text size.
-  denseLabel: { minWidth: 78 },
+  denseColumn: { minWidth: 84 },
 }));

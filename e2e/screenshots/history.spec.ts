@@ -122,11 +122,15 @@ test("no rides", async ({ page }) => {
   const pendingRoutes = [];
   await page.route(`${API_URL}/rides?*`, (route) => pendingRoutes.push(route));
   await launchSignedIn(page, { url: "/history" });
-  await captureWhenVisible(page, "Getting your rides", "history-loading");
+  await captureWhenVisible(page, "Loading rides", "history-loading");
 
   await page.route(`${API_URL}/rides?*`, (route) => route.abort());
   await Promise.all(pendingRoutes.map((route) => route.abort()));
-  await captureWhenVisible(page, "Couldn’t get your rides", "history-error");
+  await captureWhenVisible(
+    page,
+    "We couldn’t load your rides",
+    "history-error",
+  );
   await setPreviewControl(page, "Network", "Offline");
   await captureWhenVisible(page, "You're offline", "history-offline");
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressControl, pullToRefresh } from "../support/account-steps";
 import {
   BAY_RUN,
   FIRST_RIDE,
@@ -12,10 +12,6 @@ import {
   createBadgeServices,
   renderWithBadges,
 } from "../support/render-badges";
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
 
 describe("a rider with one short ride", () => {
   const renderAwards = (options = {}) =>
@@ -64,7 +60,7 @@ describe("a rider with one short ride", () => {
   it("opens a badge's criterion and progress", async () => {
     await renderAwards();
 
-    await pressButton(/^Ten rides, locked/);
+    await pressControl(/^Ten rides, locked/);
 
     expect(screen.getByText("How to earn Ten rides.")).toBeVisible();
     expect(screen.getByLabelText("1 of 10 rides")).toHaveTextContent(
@@ -74,27 +70,27 @@ describe("a rider with one short ride", () => {
 
   it("moves to another badge of the ladder", async () => {
     await renderAwards();
-    await pressButton(/^Ten rides, locked/);
+    await pressControl(/^Ten rides, locked/);
 
-    await pressButton("First ride: Earned");
+    await pressControl("First ride: Earned");
 
     expect(screen.getByRole("heading", { name: "First ride" })).toBeVisible();
   });
 
   it("goes from a ride badge to Record", async () => {
     await renderAwards({ profile: { ability: "beginner" } });
-    await pressButton(/^Ten rides, locked/);
+    await pressControl(/^Ten rides, locked/);
 
-    await pressButton("Record a ride");
+    await pressControl("Record a ride");
 
     expect(screen.getByRole("tab", { name: "Record" })).toBeSelected();
   });
 
   it("goes from a topic badge to its next lesson", async () => {
     await renderAwards();
-    await pressButton(/^Geared up, locked/);
+    await pressControl(/^Geared up, locked/);
 
-    await pressButton("Take a lesson");
+    await pressControl("Take a lesson");
 
     expect(screen).toHavePathname("/lessons/helmets");
   });
@@ -110,12 +106,6 @@ describe("a guest", () => {
   const renderAwards = (services = createBadgeServices([FIRST_RIDE])) =>
     renderWithBadges({ services, isGuest: true });
 
-  async function pullToRefresh() {
-    await act(async () =>
-      fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"),
-    );
-  }
-
   it("sees every badge locked", async () => {
     await renderAwards();
 
@@ -127,7 +117,7 @@ describe("a guest", () => {
   it("is invited to sign in", async () => {
     await renderAwards();
 
-    await pressButton("Sign in");
+    await pressControl("Sign in");
 
     expect(screen).toHavePathname("/sign-in");
   });
@@ -157,7 +147,7 @@ describe("a guest", () => {
     services.http.failRequests("GET /badges", "unreachable", { count: 1 });
     await renderAwards(services);
 
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(screen.getByText("First ride")).toBeVisible();
   });

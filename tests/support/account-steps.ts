@@ -1,5 +1,6 @@
 import { jest } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { createAppCore } from "@/lib/app-core";
 
@@ -20,6 +21,11 @@ export async function pressControl(name, role = "button") {
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
   await advanceTime();
 }
 

@@ -1,7 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { screen } from "@testing-library/react-native";
 
-import { advanceTime, renderSignedIn } from "./account-steps";
+import { renderSignedIn } from "./account-steps";
 import { createFakeServices } from "./create-fake-services";
 
 /** Returns services whose account has `rides`, and whose clock stays at `clock.timeMs`: noon on Friday 8 January 2027. */
@@ -32,9 +31,4 @@ export function renderHistory(
 
 export function getRideCards() {
   return screen.queryAllByRole("button", { name: /kcal, .* CO₂ saved/ });
-}
-
-export async function pullToRefresh() {
-  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-  await advanceTime();
 }

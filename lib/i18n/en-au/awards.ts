@@ -58,16 +58,25 @@ export const awards = {
     overline: "Start your collection",
     title: "Earn badges as you ride and learn",
   },
-  loading: "Loading badges",
-  offline:
-    "Connect once to load your badges. After that, they’re here wherever you ride.",
-  error: {
-    title: "We couldn’t load your badges",
-    message: "Anything you’ve earned is safe. Have another go in a moment.",
-  },
-  refreshFailed: {
-    title: "We couldn’t check for new badges",
-    message: "You can still earn the ones below.",
+  download: {
+    loading: "Loading badges",
+    offline: {
+      title: "$t(common.offline)",
+      message:
+        "Connect once to load your badges. After that, they stay on this phone.",
+    },
+    failed: {
+      title: "We couldn’t load your badges",
+      message: "Anything you’ve earned is safe. Have another go in a moment.",
+    },
+    refreshFailed: {
+      title: "We couldn’t check for new badges",
+      message: "You can still earn the ones below.",
+    },
+    expired: {
+      title: "Sign in to get your badges",
+      message: "They’re safe in your account, but not on this phone yet.",
+    },
   },
   empty: {
     title: "Badges are on their way",

@@ -10,21 +10,30 @@ export const history = {
       "Your first ride starts your totals and your streak. A trip to the shops counts.",
     action: "Record a ride",
   },
-  firstPull: {
-    loading: "Getting your rides",
-    offlineMessage:
-      "Connect to the internet to bring your rides to this phone.",
-    failedTitle: "Couldn’t get your rides",
-    failedMessage: "They’re safe in your account. Have another go in a moment.",
-    expiredTitle: "Sign in to get your rides",
-    expiredMessage: "They’re safe in your account, but not on this phone yet.",
-    incompleteTitle: "More rides may be on the way",
-    incompleteMessage:
-      "Your totals will update once this phone has caught up with your account.",
-  },
-  refresh: {
-    failedTitle: "Couldn’t refresh",
-    failedMessage: "These are the rides saved on this phone.",
+  download: {
+    loading: "Loading rides",
+    offline: {
+      title: "$t(common.offline)",
+      message:
+        "Connect once to load your rides. After that, they stay on this phone.",
+    },
+    failed: {
+      title: "We couldn’t load your rides",
+      message: "They’re safe in your account. Have another go in a moment.",
+    },
+    refreshFailed: {
+      title: "We couldn’t check for new rides",
+      message: "You can still open the ones on this phone.",
+    },
+    expired: {
+      title: "Sign in to get your rides",
+      message: "They’re safe in your account, but not on this phone yet.",
+    },
+    incomplete: {
+      title: "More rides may be on the way",
+      message:
+        "Your totals will update once this phone has caught up with your account.",
+    },
   },
   sync: {
     waiting: "Waiting to upload",

@@ -1,27 +1,25 @@
 export const learn = {
-  loading: "Loading lessons",
   disclaimer: "General information, not legal advice.",
-  unavailable: {
+  download: {
+    loading: "Loading lessons",
     offline: {
       title: "$t(common.offline)",
       message:
-        "Connect to download the lessons. After that, you can read them anywhere.",
-      action: "$t(common.retry)",
+        "Connect once to load the lessons. After that, you can read them anywhere.",
     },
     failed: {
       title: "We couldn’t load the lessons",
       message: "Check your connection, or have another go in a moment.",
-      action: "$t(common.retry)",
     },
-    empty: {
-      title: "Lessons are on their way",
-      message: "There’s nothing to read just yet.",
-      action: "Check again",
+    refreshFailed: {
+      title: "We couldn’t check for new lessons",
+      message: "You can still read the ones on this phone.",
     },
   },
-  refreshFailed: {
-    title: "We couldn’t check for new lessons",
-    message: "You can still read the ones on this phone.",
+  empty: {
+    title: "Lessons are on their way",
+    message: "There’s nothing to read just yet.",
+    action: "Check again",
   },
   notFound: {
     title: "That lesson isn’t here",

@@ -1,5 +1,5 @@
 import { describe, expect, jest, test } from "@jest/globals";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
@@ -101,6 +101,14 @@ describe("track", () => {
     await renderRide();
 
     await pressControl("Explore the map");
+
+    expect(screen.getByTestId("map").props.isInteractive).toBe(true);
+  });
+
+  test("also opens on a tap on its preview", async () => {
+    await renderRide();
+
+    fireEvent.press(screen.getByTestId("map"));
 
     expect(screen.getByTestId("map").props.isInteractive).toBe(true);
   });

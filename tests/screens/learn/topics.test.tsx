@@ -1,10 +1,9 @@
 import { describe, expect, it } from "@jest/globals";
-import { fireEvent, screen } from "expo-router/testing-library";
-import { RefreshControl } from "react-native";
+import { screen } from "expo-router/testing-library";
 
 import {
-  advanceTime,
   pressControl,
+  pullToRefresh,
   setOnline,
 } from "../../support/account-steps";
 import {
@@ -21,11 +20,6 @@ import {
 
 function queryButton(name) {
   return screen.queryByRole("button", { name });
-}
-
-async function pullToRefresh() {
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
-  await advanceTime();
 }
 
 describe("Learn", () => {
