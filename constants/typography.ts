@@ -15,7 +15,7 @@ export interface TypeStyle {
   letterSpacing?: number;
   textTransform?: "uppercase";
   fontVariant?: ["tabular-nums"];
-  /** Upper limit of the system's font scale. Large type and fixed chrome have one. */
+  /** Upper limit of the system's font scale. Large type, fixed chrome and text over a map have one. */
   maxScale?: number;
 }
 
@@ -73,6 +73,14 @@ export const TYPE_STYLES = {
   },
   label: { fontSize: 12, lineHeight: 16, weight: "semibold" },
   tabLabel: { fontSize: 12, lineHeight: 15, weight: "medium", maxScale: 1.2 },
+  mapHeading: {
+    fontSize: 20,
+    lineHeight: 25,
+    weight: "extrabold",
+    maxScale: 1.3,
+  },
+  mapTitle: { fontSize: 16, lineHeight: 21, weight: "bold", maxScale: 1.4 },
+  mapDetail: { fontSize: 13, lineHeight: 16, weight: "medium", maxScale: 1.5 },
   mapCredit: { fontSize: 11, lineHeight: 13, weight: "medium", maxScale: 1 },
   unit: { fontSize: 11, lineHeight: 14, weight: "semibold" },
   overline: {

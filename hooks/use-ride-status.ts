@@ -1,10 +1,8 @@
-import { useShallow } from "zustand/react/shallow";
-
 import { isRideInProgress } from "@/lib/recording/recorder-state";
 import {
-  listRideWarnings,
+  findLocationWarning,
+  type LocationWarning,
   type RidePhase,
-  type RideWarning,
   selectRidePhase,
 } from "@/lib/recording/ride-status";
 
@@ -19,9 +17,7 @@ export function useRidePhase(): RidePhase {
   return useRecorder(selectRidePhase);
 }
 
-export function useRideWarnings(): RideWarning[] {
+export function useLocationWarning(): LocationWarning | null {
   const permission = useLocationPermission();
-  return useRecorder(
-    useShallow((state) => listRideWarnings(state, permission)),
-  );
+  return useRecorder((state) => findLocationWarning(state, permission));
 }

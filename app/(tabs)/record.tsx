@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  PermissionBlockedView,
-  PermissionRequestView,
-} from "@/components/record/permission-views";
+import { PermissionView } from "@/components/record/permission-views";
 import { RideView } from "@/components/record/ride-view";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
@@ -14,25 +11,25 @@ import { useRecordGate } from "@/hooks/use-record-gate";
 import { useIsRiding } from "@/hooks/use-ride-status";
 
 export default function RecordScreen(): ReactNode {
-  const { t } = useTranslation();
   const isSignedIn = useRecordGate();
+  return isSignedIn && <RecordContent />;
+}
+
+function RecordContent(): ReactNode {
+  const { t } = useTranslation();
   const isRiding = useIsRiding();
+  const permission = useWatchedLocation((state) => state.permission);
+  // A ride keeps its dashboard if it loses permission, so that it can still be finished.
+  const hasMap =
+    isRiding || permission === "always" || permission === "while-using";
   useKeepScreenAwake(isRiding);
-  if (!isSignedIn) return null;
 
   return (
     <Screen>
-      {!isRiding && <TabHeader title={t("common.tabs.record")} />}
-      <RecordContent isRiding={isRiding} />
+      {!isRiding && (
+        <TabHeader title={t("common.tabs.record")} hasDivider={hasMap} />
+      )}
+      {hasMap ? <RideView /> : <PermissionView permission={permission} />}
     </Screen>
   );
-}
-
-/** A ride keeps its dashboard if it loses permission, so that it can still be finished. */
-function RecordContent({ isRiding }: { isRiding: boolean }): ReactNode {
-  const permission = useWatchedLocation((state) => state.permission);
-  if (isRiding || permission === "always" || permission === "while-using")
-    return <RideView />;
-  if (permission === "not-asked") return <PermissionRequestView />;
-  return <PermissionBlockedView permission={permission} />;
 }

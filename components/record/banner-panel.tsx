@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { MapPanel } from "@/components/map/map-panel";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { type ColorName, RADIUS, SPACING } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useTheme } from "@/hooks/use-theme";
 
 import { PanelButton, type PanelButtonProps } from "./panel-button";
 
 const TILE_SIZE = 52;
+const COMPACT_TILE_SIZE = 40;
 
 const TILE_COLORS = {
   route: { background: "position", foreground: "onPosition" },
@@ -54,9 +56,15 @@ export function BannerPanel({
 function BannerTile({ icon, tone }: BannerTileProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TILE_COLORS[tone];
+  const size = useIsCompact() ? COMPACT_TILE_SIZE : TILE_SIZE;
   return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={36} color={foreground} />
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: colors[background] },
+      ]}
+    >
+      <Icon name={icon} size={size - SPACING.card} color={foreground} />
     </View>
   );
 }
@@ -70,8 +78,6 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: "center",
     justifyContent: "center",
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     borderRadius: RADIUS.tile,
   },
 });

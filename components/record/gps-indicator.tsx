@@ -35,9 +35,9 @@ export function GpsIndicator(): ReactNode {
   return (
     <MapPanel accessible style={styles.pill}>
       <Icon {...SIGNAL_ICONS[signal]} />
-      <AppText weight="bold">{t(`record.gps.${signal}`)}</AppText>
+      <AppText variant="mapTitle">{t(`record.gps.${signal}`)}</AppText>
       {!isRiding && hasFix && accuracyMeters > 0 && (
-        <AppText variant="secondary" weight="semibold" color="muted">
+        <AppText variant="mapDetail" weight="semibold" color="muted">
           {t("record.gps.accuracy", {
             distance: formatShortDistance(accuracyMeters, units).text,
           })}

@@ -102,8 +102,8 @@ function StatusBanner({
   useAnnouncement(title);
   return (
     <BannerPanel {...panelProps}>
-      <AppText variant="sheetTitle">{title}</AppText>
-      <AppText variant="secondary" color="muted">
+      <AppText variant="mapHeading">{title}</AppText>
+      <AppText variant="mapDetail" color="muted">
         {message}
       </AppText>
     </BannerPanel>

@@ -5,8 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { ButtonRow } from "@/components/ui/button-row";
 import { IconTile } from "@/components/ui/icon-tile";
+import { Sheet } from "@/components/ui/sheet";
 import { SPACING } from "@/constants/theme";
 import { useIsCompact } from "@/hooks/use-is-compact";
+import { useSetting } from "@/hooks/use-setting";
 
 const STATEMENTS = [
   { key: "purpose", icon: "map-marker-path" },
@@ -15,7 +17,7 @@ const STATEMENTS = [
   { key: "server", icon: "cloud-lock" },
 ] as const;
 
-/** What the app does with location. It precedes each system prompt that Record opens. */
+/** What the app does with location. It precedes the first ride and each system prompt that Record opens. */
 export function DisclosureList(): ReactNode {
   const { t } = useTranslation();
   const variant = useIsCompact() ? "secondary" : "body";
@@ -43,11 +45,43 @@ export function DisclosureButtons({
   onDecline,
 }: DisclosureButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const [, setHasAcceptedDisclosure] = useSetting("hasAcceptedDisclosure");
+
+  function handleAccept(): void {
+    setHasAcceptedDisclosure(true);
+    onAccept();
+  }
+
   return (
     <ButtonRow
-      primary={{ label: t("record.disclosure.accept"), onPress: onAccept }}
+      primary={{ label: t("record.disclosure.accept"), onPress: handleAccept }}
       secondary={{ label: t("record.disclosure.decline"), onPress: onDecline }}
     />
+  );
+}
+
+interface DisclosureSheetProps {
+  onAccept: () => void;
+  /** Also called before `onAccept`. */
+  onClose: () => void;
+}
+
+export function DisclosureSheet({
+  onAccept,
+  onClose,
+}: DisclosureSheetProps): ReactNode {
+  const { t } = useTranslation();
+
+  function handleAccept(): void {
+    onClose();
+    onAccept();
+  }
+
+  return (
+    <Sheet title={t("record.disclosure.title")} onClose={onClose}>
+      <DisclosureList />
+      <DisclosureButtons onAccept={handleAccept} onDecline={onClose} />
+    </Sheet>
   );
 }
 

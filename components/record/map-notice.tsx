@@ -5,11 +5,10 @@ import { MapPanel } from "@/components/map/map-panel";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { type ColorName, SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { PanelButton, type PanelButtonProps } from "./panel-button";
 
-export interface MapNoticeProps {
+interface NoticeProps {
   icon: IconName;
   color: ColorName;
   title: string;
@@ -17,35 +16,43 @@ export interface MapNoticeProps {
   action?: PanelButtonProps;
 }
 
-/** A message that floats on the map. Its button moves below the text when they do not fit side by side. */
-export function MapNotice({
+/** A message that floats on the map. */
+export function MapNotice(props: NoticeProps): ReactNode {
+  return (
+    <MapPanel>
+      <NoticeContent {...props} />
+    </MapPanel>
+  );
+}
+
+/** The button moves below the text when they do not fit side by side. */
+export function NoticeContent({
   icon,
   color,
   title,
   message,
   action,
-}: MapNoticeProps): ReactNode {
-  useAnnouncement(title);
+}: NoticeProps): ReactNode {
   return (
-    <MapPanel style={styles.panel}>
+    <View style={styles.content}>
       <View style={styles.titleRow}>
         <Icon name={icon} size={20} color={color} />
-        <AppText weight="bold" color={color} style={styles.title}>
+        <AppText variant="mapTitle" color={color} style={styles.title}>
           {title}
         </AppText>
       </View>
       <View style={styles.messageRow}>
-        <AppText variant="secondary" style={styles.message}>
+        <AppText variant="mapDetail" style={styles.message}>
           {message}
         </AppText>
         {action && <PanelButton {...action} />}
       </View>
-    </MapPanel>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  content: { gap: SPACING.xs },
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   title: { flex: 1 },
   messageRow: {

@@ -25,7 +25,7 @@ export function PanelButton({
       style={[styles.button, isPrimary && styles.primary]}
     >
       <AppText
-        variant="secondary"
+        variant="mapDetail"
         weight="bold"
         align="center"
         color={isPrimary ? "onAccent" : "text"}

@@ -27,7 +27,16 @@ const BLOCKED_ILLUSTRATIONS = {
   "switched-off": switchedOffIllustration,
 };
 
-export function PermissionRequestView(): ReactNode {
+interface PermissionViewProps {
+  permission: "not-asked" | keyof typeof BLOCKED_ILLUSTRATIONS;
+}
+
+export function PermissionView({ permission }: PermissionViewProps): ReactNode {
+  if (permission === "not-asked") return <PermissionRequestView />;
+  return <PermissionBlockedView permission={permission} />;
+}
+
+function PermissionRequestView(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
@@ -69,7 +78,7 @@ interface PermissionBlockedViewProps {
   permission: keyof typeof BLOCKED_ILLUSTRATIONS;
 }
 
-export function PermissionBlockedView({
+function PermissionBlockedView({
   permission,
 }: PermissionBlockedViewProps): ReactNode {
   const { t } = useTranslation();

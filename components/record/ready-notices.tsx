@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet } from "@/components/ui/sheet";
+import { MapPanel } from "@/components/map/map-panel";
 import { useAppCore } from "@/hooks/use-app-core";
 import {
   useLocationPermission,
@@ -10,9 +10,9 @@ import {
 import { useRecorder } from "@/hooks/use-recorder";
 import { useSetting } from "@/hooks/use-setting";
 
-import { DisclosureButtons, DisclosureList } from "./location-disclosure";
+import { DisclosureSheet } from "./location-disclosure";
 import { MapNotice } from "./map-notice";
-import { WarningNotice } from "./ride-warnings";
+import { WarningMessage } from "./ride-warnings";
 
 /** What the rider should know before Start. */
 export function ReadyNotices(): ReactNode {
@@ -24,10 +24,12 @@ export function ReadyNotices(): ReactNode {
   return (
     <>
       {(hasStartError || isSignalLost) && (
-        <WarningNotice
-          warning={hasStartError ? "start-failed" : "signal-lost"}
-          onRetry={() => void recorder.startRide()}
-        />
+        <MapPanel>
+          <WarningMessage
+            warning={hasStartError ? "start-failed" : "signal-lost"}
+            onRetry={() => void recorder.startRide()}
+          />
+        </MapPanel>
       )}
       <MountLawNotice />
       {permission === "while-using" && <WhileUsingNotice />}
@@ -47,7 +49,7 @@ function MountLawNotice(): ReactNode {
       title={t("record.mountLaw.title")}
       message={t("record.mountLaw.message")}
       action={{
-        label: t("record.mountLaw.action"),
+        label: t("record.acknowledge"),
         onPress: () => setHasSeenMountLaw(true),
       }}
     />
@@ -58,7 +60,6 @@ function WhileUsingNotice(): ReactNode {
   const { t } = useTranslation();
   const { location } = useAppCore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <>
@@ -73,16 +74,10 @@ function WhileUsingNotice(): ReactNode {
         }}
       />
       {isSheetOpen && (
-        <Sheet title={t("record.disclosure.title")} onClose={closeSheet}>
-          <DisclosureList />
-          <DisclosureButtons
-            onAccept={() => {
-              closeSheet();
-              void location.requestBackgroundPermission();
-            }}
-            onDecline={closeSheet}
-          />
-        </Sheet>
+        <DisclosureSheet
+          onAccept={() => void location.requestBackgroundPermission()}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

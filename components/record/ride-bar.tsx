@@ -10,7 +10,8 @@ import { SPACING } from "@/constants/theme";
 import { useLiveRecorder } from "@/hooks/use-live-ride";
 import { useOpenRecord } from "@/hooks/use-open-record";
 import { useUnits } from "@/hooks/use-profile";
-import { useRidePhase, useRideWarnings } from "@/hooks/use-ride-status";
+import { useRecorder } from "@/hooks/use-recorder";
+import { useLocationWarning, useRidePhase } from "@/hooks/use-ride-status";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTimer } from "@/lib/format/durations";
 import { formatDistance } from "@/lib/format/measurements";
@@ -23,7 +24,9 @@ export function RideBar(): ReactNode {
   const openRecord = useOpenRecord();
   const units = useUnits();
   const phase = useRidePhase();
-  const [warning] = useRideWarnings();
+  const hasStorageError = useRecorder((state) => state.hasStorageError);
+  const warning =
+    useLocationWarning() ?? (hasStorageError ? "storage-full" : null);
   const elapsedSeconds = useLiveRecorder((state) => state.elapsedSeconds);
   const distanceMeters = useLiveRecorder((state) => state.distanceMeters);
   const status = warning
@@ -41,10 +44,15 @@ export function RideBar(): ReactNode {
       >
         <Icon name={warning ? "alert" : phaseIcon} size={20} color={color} />
         <View style={styles.text}>
-          <AppText weight="bold" color={color} style={styles.status}>
+          <AppText
+            variant="barTitle"
+            weight="bold"
+            color={color}
+            style={styles.status}
+          >
             {status}
           </AppText>
-          <AppText weight="semibold" style={styles.figures}>
+          <AppText variant="barTitle" style={styles.figures}>
             {joinDetails([
               formatTimer(elapsedSeconds),
               formatDistance(distanceMeters, units).text,

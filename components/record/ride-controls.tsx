@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { IconButton } from "@/components/ui/icon-button";
 import { SIZE, SPACING } from "@/constants/theme";
 import { useAppCore } from "@/hooks/use-app-core";
@@ -53,6 +54,7 @@ export function RideControls({
         onPress={onFinish}
         style={styles.button}
       />
+      <DoubleTapGuard key={canResume ? "resume" : "pause"} />
     </View>
   );
 }

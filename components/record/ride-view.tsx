@@ -4,6 +4,7 @@ import { Divider } from "@/components/ui/divider";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useAttachedRoute } from "@/hooks/use-attached-route";
 import { useIsCompact } from "@/hooks/use-is-compact";
+import { useRecorder } from "@/hooks/use-recorder";
 import { useIsRiding } from "@/hooks/use-ride-status";
 import { useTouchLock } from "@/hooks/use-touch-lock";
 
@@ -15,7 +16,7 @@ import { LiveMetrics } from "./live-metrics";
 import { MapArea } from "./map-area";
 import { ReadyNotices } from "./ready-notices";
 import { RideControls } from "./ride-controls";
-import { RideWarnings } from "./ride-warnings";
+import { StorageFullNotice } from "./ride-warnings";
 import { RouteRow } from "./route-row";
 import { SpeedRow } from "./speed-row";
 import { StartButton } from "./start-button";
@@ -25,6 +26,7 @@ import { UnlockButton } from "./unlock-button";
 export function RideView(): ReactNode {
   const route = useAttachedRoute();
   const isRiding = useIsRiding();
+  const hasStorageError = useRecorder((state) => state.hasStorageError);
   const { isLocked, toggleLock } = useTouchLock();
   const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
   const openFinishSheet = (): void => setIsFinishSheetOpen(true);
@@ -39,27 +41,23 @@ export function RideView(): ReactNode {
     ) : (
       <GpsIndicator />
     );
-  const controls = isLocked ? (
-    <UnlockButton onUnlock={toggleLock} />
-  ) : (
-    <RideControls onLock={toggleLock} onFinish={openFinishSheet} />
+  const rideNotice = hasStorageError && (
+    <StorageFullNotice isLocked={isLocked} />
   );
 
   return (
     <>
       <MapArea
         banner={banner}
-        notices={
-          isRiding ? <RideWarnings isLocked={isLocked} /> : <ReadyNotices />
-        }
+        notices={isRiding ? rideNotice : <ReadyNotices />}
         isLocked={isLocked}
       />
       {isRiding ? (
-        <Dashboard controls={controls}>
-          <SpeedRow />
-          <Divider />
-          <LiveMetrics />
-        </Dashboard>
+        <RidingDashboard
+          isLocked={isLocked}
+          onToggleLock={toggleLock}
+          onFinish={openFinishSheet}
+        />
       ) : (
         <ReadyDashboard />
       )}
@@ -67,6 +65,32 @@ export function RideView(): ReactNode {
         <FinishSheet onClose={() => setIsFinishSheetOpen(false)} />
       )}
     </>
+  );
+}
+
+interface RidingDashboardProps {
+  isLocked: boolean;
+  onToggleLock: () => void;
+  onFinish: () => void;
+}
+
+function RidingDashboard({
+  isLocked,
+  onToggleLock,
+  onFinish,
+}: RidingDashboardProps): ReactNode {
+  const controls = isLocked ? (
+    <UnlockButton onUnlock={onToggleLock} />
+  ) : (
+    <RideControls onLock={onToggleLock} onFinish={onFinish} />
+  );
+
+  return (
+    <Dashboard controls={controls}>
+      <SpeedRow isLocked={isLocked} />
+      <Divider />
+      <LiveMetrics />
+    </Dashboard>
   );
 }
 

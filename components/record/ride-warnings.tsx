@@ -1,15 +1,15 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { IconName } from "@/components/ui/icon";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useRideWarnings } from "@/hooks/use-ride-status";
-import type { RideWarning } from "@/lib/recording/ride-status";
+import type { LocationWarning } from "@/lib/recording/ride-status";
 
-import { MapNotice } from "./map-notice";
+import { MapNotice, NoticeContent } from "./map-notice";
 import type { PanelButtonProps } from "./panel-button";
 
-const WARNING_ICONS: Record<RideWarning, IconName> = {
+const WARNING_ICONS: Record<LocationWarning, IconName> = {
   "not-asked": "crosshairs-off",
   denied: "crosshairs-off",
   approximate: "crosshairs-question",
@@ -17,25 +17,27 @@ const WARNING_ICONS: Record<RideWarning, IconName> = {
   "start-failed": "alert-circle",
   "signal-lost": "signal-off",
   "signal-weak": "signal-cellular-1",
-  "storage-full": "content-save-alert",
 };
 
-interface WarningNoticeProps {
-  warning: RideWarning;
+interface WarningMessageProps {
+  warning: LocationWarning;
   /** Starts location updates again. */
   onRetry: () => void;
   isLocked?: boolean;
 }
 
-export function WarningNotice(props: WarningNoticeProps): ReactNode {
+export function WarningMessage(props: WarningMessageProps): ReactNode {
   const { warning, isLocked = false } = props;
   const { t } = useTranslation();
   const action = useWarningAction(props);
+  const title = t(`record.warning.${warning}.title`);
+  useAnnouncement(title);
+
   return (
-    <MapNotice
+    <NoticeContent
       icon={WARNING_ICONS[warning]}
       color={warning === "signal-weak" ? "warning" : "error"}
-      title={t(`record.warning.${warning}.title`)}
+      title={title}
       message={t(`record.warning.${warning}.message`)}
       action={isLocked ? undefined : action}
     />
@@ -45,13 +47,11 @@ export function WarningNotice(props: WarningNoticeProps): ReactNode {
 function useWarningAction({
   warning,
   onRetry,
-}: WarningNoticeProps): PanelButtonProps | undefined {
+}: WarningMessageProps): PanelButtonProps | undefined {
   const { t } = useTranslation();
   const { location } = useAppCore();
 
   switch (warning) {
-    case "storage-full":
-      return undefined;
     case "start-failed":
       return { label: t("common.retry"), onPress: onRetry };
     // "Allow once" expires with the process, and Settings cannot renew it.
@@ -68,14 +68,29 @@ function useWarningAction({
   }
 }
 
-export function RideWarnings({ isLocked }: { isLocked: boolean }): ReactNode {
-  const { recorder } = useAppCore();
-  return useRideWarnings().map((warning) => (
-    <WarningNotice
-      key={warning}
-      warning={warning}
-      onRetry={() => void recorder.resumeRide()}
-      isLocked={isLocked}
+/** The rider can dismiss it, because full storage usually lasts for the rest of the ride. */
+export function StorageFullNotice({
+  isLocked,
+}: {
+  isLocked: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isDismissed, setIsDismissed] = useState(false);
+  const title = t("record.warning.storage-full.title");
+  useAnnouncement(title);
+  if (isDismissed) return null;
+
+  const action = {
+    label: t("record.acknowledge"),
+    onPress: () => setIsDismissed(true),
+  };
+  return (
+    <MapNotice
+      icon="content-save-alert"
+      color="error"
+      title={title}
+      message={t("record.warning.storage-full.message")}
+      action={isLocked ? undefined : action}
     />
-  ));
+  );
 }

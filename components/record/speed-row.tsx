@@ -8,18 +8,37 @@ import { Icon } from "@/components/ui/icon";
 import { SPACING } from "@/constants/theme";
 import { TYPE_STYLES } from "@/constants/typography";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAppCore } from "@/hooks/use-app-core";
 import { useLiveGuidance, useLiveRecorder } from "@/hooks/use-live-ride";
 import { useUnits } from "@/hooks/use-profile";
-import { useRidePhase } from "@/hooks/use-ride-status";
+import { useLocationWarning, useRidePhase } from "@/hooks/use-ride-status";
 import { formatDuration } from "@/lib/format/durations";
 import { formatShortDistance, formatSpeed } from "@/lib/format/measurements";
 import type { RidePhase } from "@/lib/recording/ride-status";
 
-const UNKNOWN_SPEED_TEXT = "--";
+import { WarningMessage } from "./ride-warnings";
 
-/** The current speed, or why there is none, beside what is left of the route. */
-export function SpeedRow(): ReactNode {
+const UNKNOWN_SPEED_TEXT = "--";
+// Every state is as high as the speed, so that the map does not resize at a red light or in a tunnel.
+const SPEED_HEIGHT =
+  TYPE_STYLES.label.lineHeight + TYPE_STYLES.speed.lineHeight;
+
+/** The current speed and the rest of the route, or the reason why there is no speed. */
+export function SpeedRow({ isLocked }: { isLocked: boolean }): ReactNode {
+  const { recorder } = useAppCore();
   const phase = useRidePhase();
+  const warning = useLocationWarning();
+
+  if (warning)
+    return (
+      <View style={styles.warning}>
+        <WarningMessage
+          warning={warning}
+          onRetry={() => void recorder.resumeRide()}
+          isLocked={isLocked}
+        />
+      </View>
+    );
   return (
     <View style={styles.row}>
       {phase === "recording" ? <CurrentSpeed /> : <PauseStatus phase={phase} />}
@@ -68,7 +87,7 @@ function PauseStatus({ phase }: PauseStatusProps): ReactNode {
       <AppText variant="pageTitle" weight="extrabold" color="warning">
         {title}
       </AppText>
-      <AppText variant="secondary" weight="semibold" color="muted">
+      <AppText variant="mapDetail" weight="semibold" color="muted">
         {t(`record.phaseHint.${phase}`)}
       </AppText>
     </View>
@@ -83,13 +102,13 @@ function RemainingRoute(): ReactNode {
 
   return (
     <View accessible style={styles.remaining}>
-      <AppText variant="button" color="accent" align="right">
+      <AppText variant="mapTitle" color="accent" align="right">
         {t("record.route.remainingDistance", {
           distance: formatShortDistance(progress.remainingMeters, units).text,
         })}
       </AppText>
       <AppText
-        variant="secondary"
+        variant="mapDetail"
         weight="semibold"
         color="muted"
         align="right"
@@ -111,11 +130,11 @@ const styles = StyleSheet.create({
     // The speed's line has empty space below its digits.
     marginBottom: -SPACING.sm,
   },
-  // As high as the speed, so that the map does not resize at each red light.
+  warning: { justifyContent: "center", minHeight: SPEED_HEIGHT - SPACING.sm },
   pauseStatus: {
     justifyContent: "flex-end",
     maxWidth: "100%",
-    minHeight: TYPE_STYLES.label.lineHeight + TYPE_STYLES.speed.lineHeight,
+    minHeight: SPEED_HEIGHT,
     paddingBottom: SPACING.sm,
   },
   remaining: { flexGrow: 1, flexBasis: "30%", paddingBottom: SPACING.sm },

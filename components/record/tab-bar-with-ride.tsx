@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Animated } from "react-native";
 
 import { TabBar } from "@/components/shell/tab-bar";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useIsRiding } from "@/hooks/use-ride-status";
 
 import { RideBar } from "./ride-bar";
@@ -17,6 +18,7 @@ export function TabBarWithRide(props: BottomTabBarProps): ReactNode {
     <Animated.View style={descriptors[focusedRoute.key]?.options.tabBarStyle}>
       {isRiding && focusedRoute.name !== "record" && <RideBar />}
       <TabBar {...props} />
+      <DoubleTapGuard />
     </Animated.View>
   );
 }

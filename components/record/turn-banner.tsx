@@ -28,13 +28,20 @@ export function TurnBanner({
   return (
     <BannerPanel icon={MANEUVER_ICONS[nextManeuver.kind]} tone="route">
       <View style={styles.headline}>
-        <AppText variant="figureLarge">{distance.text}</AppText>
-        <AppText variant="row" style={styles.action}>
+        <AppText variant={isCompact ? "mapHeading" : "figureLarge"}>
+          {distance.text}
+        </AppText>
+        <AppText
+          variant={isCompact ? "barTitle" : "mapTitle"}
+          weight="semibold"
+          style={styles.action}
+        >
           {action}
         </AppText>
       </View>
       <AppText
-        variant={isCompact ? "secondary" : "body"}
+        variant={isCompact ? "mapDetail" : "barTitle"}
+        weight="medium"
         color="muted"
         numberOfLines={3}
       >

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActionBar } from "@/components/ui/action-bar";
 import { ButtonRow } from "@/components/ui/button-row";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 
 interface SummaryActionsProps {
@@ -41,6 +42,7 @@ export function SummaryActions({
           onPress: () => setIsSheetOpen(true),
         }}
       />
+      <DoubleTapGuard />
       {isSheetOpen && (
         <ConfirmSheet
           title={t("record.summary.discardSheet.title")}

@@ -26,7 +26,7 @@ export function SummaryHeader({ draft }: SummaryHeaderProps): ReactNode {
             ? t("record.summary.title")
             : t("record.summary.tooShort.heading")}
         </AppText>
-        <AppText variant="secondary" color="muted">
+        <AppText variant="rowDetail" weight="medium" color="muted">
           {formatRideStart(draft.started_at, clock.getTimeMs())}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MapPanel } from "@/components/map/map-panel";
 import { TabHeader } from "@/components/shell/tab-header";
@@ -9,7 +9,6 @@ import { Icon } from "@/components/ui/icon";
 import { SIZE, SPACING } from "@/constants/theme";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useSavedPlaces } from "@/hooks/use-saved-places";
-import { createStylesHook } from "@/hooks/use-theme";
 import {
   createShortcutPlace,
   SHORTCUT_NAMES,
@@ -23,13 +22,10 @@ import { StorageErrorNotice } from "./storage-error-notice";
 export function IdleHeader(): ReactNode {
   const { t } = useTranslation();
   const { planner } = useAppCore();
-  const styles = useStyles();
 
   return (
     <>
-      <View style={styles.header}>
-        <TabHeader title={t("common.tabs.routes")} />
-      </View>
+      <TabHeader title={t("common.tabs.routes")} hasDivider />
       <View style={styles.controls}>
         <MapPanel
           aria-label={t("routes.whereTo")}
@@ -72,12 +68,7 @@ function ShortcutChip({ name }: { name: ShortcutName }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  header: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.page,
-  },
+const styles = StyleSheet.create({
   controls: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,
@@ -97,4 +88,4 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
-}));
+});

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { OVERLAY_SHADOW, RADIUS, SPACING } from "@/constants/theme";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -28,6 +29,7 @@ export function MapSheet({
     >
       <ScrollView alwaysBounceVertical={false} {...scrollProps} />
       <ButtonRow primary={primary} secondary={secondary} />
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -14,7 +14,11 @@ const BORDER_WIDTH = 2;
 
 interface PlaceFieldProps extends Pick<
   TextInputProps,
-  "placeholder" | "selectTextOnFocus" | "onFocus" | "onSubmitEditing"
+  | "placeholder"
+  | "selectTextOnFocus"
+  | "onFocus"
+  | "onSubmitEditing"
+  | "submitBehavior"
 > {
   label: string;
   icon: IconName;
@@ -85,9 +89,9 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     paddingLeft: SPACING.cardGap,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.raised,
+    borderColor: "transparent",
     borderRadius: RADIUS.tile,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.inset,
   },
   activeField: { borderColor: colors.accent },
   // The negative margins extend the touch targets over the border.

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { OVERLAY_SHADOW, SPACING } from "@/constants/theme";
 import { useAppCore } from "@/hooks/use-app-core";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { usePlanner } from "@/hooks/use-planner";
 import { type EndpointName, getEndpointText, isBlank } from "@/lib/routes/trip";
 
@@ -48,6 +49,8 @@ function EndpointField({ name }: { name: EndpointName }): ReactNode {
       isEditing={isActive && isEditing}
       onFocus={() => planner.editEndpoint(name)}
       onChangeText={(text) => planner.setEndpointText(name, text)}
+      // The keyboard stays open if an endpoint is still blank.
+      submitBehavior="submit"
       onSubmitEditing={() => void planner.findRoutes()}
     />
   );
@@ -56,16 +59,20 @@ function EndpointField({ name }: { name: EndpointName }): ReactNode {
 export function FindRoutesButton(): ReactNode {
   const { t } = useTranslation();
   const { planner } = useAppCore();
-  const isDisabled = usePlanner(({ trip, activeEndpoint }) =>
-    isBlank(trip[activeEndpoint]),
-  );
+  const endpoint = usePlanner((state) => state.trip[state.activeEndpoint]);
+  const isEditing = usePlanner((state) => state.isEditing);
+  const isCompact = useIsCompact();
+  const hasSuggestions =
+    isEditing && endpoint.kind === "text" && !isBlank(endpoint);
 
+  // Above a short phone's keyboard, the suggestions need this space. The return key searches too.
+  if (isCompact && hasSuggestions) return null;
   return (
     <Button
       style={styles.button}
       label={t("routes.findRoutes")}
       icon="directions"
-      isDisabled={isDisabled}
+      isDisabled={isBlank(endpoint)}
       onPress={() => void planner.findRoutes()}
     />
   );

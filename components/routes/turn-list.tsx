@@ -112,7 +112,7 @@ const TurnRow = memo(function TurnRow({
 });
 
 const useStyles = createStylesHook((colors) => ({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
   cards: { gap: SPACING.cardGap },
   cardSides: {
     paddingHorizontal: SPACING.card,

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -45,34 +45,60 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         { paddingBottom: Math.max(insets.bottom, SPACING.xs) },
       ]}
     >
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? "accent" : "muted";
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={t(labelKey)}
-            aria-selected={isSelected}
-            onPress={() => openTab(routeName)}
-            style={styles.tab}
-          >
-            <View
-              style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}
-            >
-              <Icon name={icon} size={24} color={color} />
-            </View>
-            <AppText
-              variant="tabLabel"
-              weight={isSelected ? "bold" : "medium"}
-              color={color}
-            >
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TABS.map(({ routeName, labelKey, icon }, index) => (
+        <Tab
+          key={routeName}
+          label={t(labelKey)}
+          icon={icon}
+          index={index}
+          isSelected={state.routes[state.index]?.name === routeName}
+          onPress={() => openTab(routeName)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  index: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, index, isSelected, onPress }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? "accent" : "muted";
+  const positionText = t("common.tabPosition", {
+    position: index + 1,
+    total: TABS.length,
+  });
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      // On iOS the `tab` role sets no trait, so VoiceOver would read only the label.
+      aria-valuetext={Platform.select({ ios: positionText })}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
+        <Icon name={icon} size={24} color={color} />
+      </View>
+      <AppText
+        variant="tabLabel"
+        weight={isSelected ? "bold" : "medium"}
+        color={color}
+      >
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 

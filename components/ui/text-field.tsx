@@ -3,6 +3,7 @@ import { Pressable, TextInput, type TextInputProps, View } from "react-native";
 
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { FONT_FAMILIES, TYPE_STYLES } from "@/constants/typography";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";
@@ -61,21 +62,26 @@ export function TextField({
         </View>
         {accessory}
       </Pressable>
-      {hasError && (
-        <View style={styles.error}>
-          <Icon name="alert-circle" size={16} color="error" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            weight="semibold"
-            color="error"
-            style={styles.flexible}
-          >
-            {errorMessage}
-          </AppText>
-        </View>
-      )}
+      {hasError && <FieldError message={errorMessage} />}
+    </View>
+  );
+}
+
+function FieldError({ message }: { message: string }): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(message);
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={16} color="error" />
+      <AppText
+        role="alert"
+        variant="secondary"
+        weight="semibold"
+        color="error"
+        style={styles.flexible}
+      >
+        {message}
+      </AppText>
     </View>
   );
 }

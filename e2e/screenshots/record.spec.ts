@@ -62,6 +62,9 @@ test("record: permissions and signal before a ride", async ({ page }) => {
   await pressButton(page, "Got it");
   await setGpsSignal(page, "Weak");
   await captureState(page, "GPS weak", "record-ready-weak");
+  await setPreviewControl(page, "Location updates", "Refused");
+  await pressButton(page, "Start");
+  await captureState(page, "Recording didn’t start", "record-start-failed");
 });
 
 test("record: a guided ride", async ({ page }) => {

@@ -97,6 +97,7 @@ test("suggestion failures and no location", async ({ page }) => {
   await destination.fill("Manly");
   await captureMessage(page, "You're offline", "routes-suggestions-offline");
 
+  await destination.clear();
   await dropPin(page);
   await captureMessage(page, "Location is off", "routes-type-a-start");
 });

@@ -4,7 +4,7 @@ import { i18n } from "@/lib/i18n";
 interface ManeuverText {
   /** "Turn right" */
   action: string;
-  /** What the maneuver leads to: "George Street", "Bike path" or the destination. */
+  /** What the maneuver leads to: "George Street", "Onto the bike path" or the destination. */
   target: string;
   /** "Turn right onto George Street" */
   sentence: string;
@@ -40,8 +40,10 @@ function describeWay({ street_name, road_type }: Maneuver): {
   label: string;
   phrase: string;
 } {
-  if (street_name === null)
-    return i18n.t(`guidance.unnamedWay.${road_type}`, { returnObjects: true });
+  if (street_name === null) {
+    const way = i18n.t(`guidance.unnamedWay.${road_type}`);
+    return { label: i18n.t("guidance.unnamedWayLabel", { way }), phrase: way };
+  }
   // An unnamed path has the name of the street beside it, and the rider must not be sent onto that street.
   const isPath = road_type === "cycleway" || road_type === "walk";
   if (isPath && !PATH_NAME_PATTERN.test(street_name)) {

@@ -5,12 +5,11 @@ import type { RecorderState } from "./recorder-state";
 /** `unfinished` is a recovered ride that the rider has neither resumed nor finished. */
 export type RidePhase = "recording" | "auto-paused" | "paused" | "unfinished";
 
-export type RideWarning =
+export type LocationWarning =
   | Exclude<LocationPermission, "while-using" | "always">
   | "start-failed"
   | "signal-lost"
-  | "signal-weak"
-  | "storage-full";
+  | "signal-weak";
 
 /** Returns the phase of a ride in progress. */
 export function selectRidePhase(state: RecorderState): RidePhase {
@@ -20,10 +19,10 @@ export function selectRidePhase(state: RecorderState): RidePhase {
 }
 
 /** Returns only the root cause: a missing permission also stops updates, which also loses the signal. */
-function findLocationWarning(
+export function findLocationWarning(
   state: RecorderState,
   permission: LocationPermission,
-): RideWarning | null {
+): LocationWarning | null {
   if (permission !== "always" && permission !== "while-using")
     return permission;
   // Location updates can be off until Resume restarts them.
@@ -31,14 +30,4 @@ function findLocationWarning(
   if (state.hasStartError) return "start-failed";
   if (state.signal === "lost") return "signal-lost";
   return state.signal === "weak" ? "signal-weak" : null;
-}
-
-/** Returns the warnings of a ride in progress. */
-export function listRideWarnings(
-  state: RecorderState,
-  permission: LocationPermission,
-): RideWarning[] {
-  const locationWarning = findLocationWarning(state, permission);
-  const warnings = locationWarning ? [locationWarning] : [];
-  return state.hasStorageError ? [...warnings, "storage-full"] : warnings;
 }

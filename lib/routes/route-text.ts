@@ -18,6 +18,7 @@ const CARD_WARNING_KINDS = [
   "walk",
   "steps",
 ] as const;
+const MAX_SHORT_WALK_METERS = 25;
 
 /** Joins the parts of a one-line summary, and omits the missing ones. */
 export function joinDetails(parts: readonly (string | null)[]): string {
@@ -53,6 +54,19 @@ export function describeWarning(
   return i18n.t(`routes.warning.${kind}`, { count, distance });
 }
 
+function describeCardWarning(
+  kind: (typeof CARD_WARNING_KINDS)[number],
+  distanceMeters: number,
+  units: Units,
+  hasDistance: boolean,
+): string {
+  if (kind === "walk" && distanceMeters <= MAX_SHORT_WALK_METERS)
+    return i18n.t("routes.shortWalk");
+  const label = i18n.t(`routes.cardWarning.${kind}`);
+  if (kind === "steps" || !hasDistance) return label;
+  return `${label} ${formatShortDistance(distanceMeters, units).text}`;
+}
+
 /** Returns ["Busy road 300 m", "Walk 90 m", "Steps"]. Only the first `maxDistanceCount` state their length. */
 export function listCardWarnings(
   option: RouteOption,
@@ -63,10 +77,10 @@ export function listCardWarnings(
   for (const kind of CARD_WARNING_KINDS) {
     const warning = option.warnings.find((other) => other.kind === kind);
     if (!warning) continue;
-    const label = i18n.t(`routes.cardWarning.${kind}`);
-    const distance = formatShortDistance(warning.distance_m, units).text;
-    const hasDistance = kind !== "steps" && labels.length < maxDistanceCount;
-    labels.push(hasDistance ? `${label} ${distance}` : label);
+    const hasDistance = labels.length < maxDistanceCount;
+    labels.push(
+      describeCardWarning(kind, warning.distance_m, units, hasDistance),
+    );
   }
   return labels;
 }
@@ -77,6 +91,7 @@ export function describeOption(
   units: Units,
   isSuited: boolean,
 ): string {
+  const warnings = listCardWarnings(option, units);
   return [
     i18n.t(`routes.label.${option.label}`),
     i18n.t(`common.ability.${option.suited_to}`),
@@ -84,7 +99,7 @@ export function describeOption(
     formatDuration(option.duration_s),
     formatDistance(option.distance_m, units).text,
     describeClimb(option, units),
-    ...listCardWarnings(option, units),
+    warnings.join(", ") || i18n.t("routes.noBusyRoads"),
   ]
     .filter(Boolean)
     .join(", ");

@@ -17,6 +17,8 @@ export interface Settings {
   /** If false, the map stays north-up during a ride. */
   isHeadingUp: boolean;
   hasSeenMountLaw: boolean;
+  /** True once the rider has accepted the statement of how recording uses their location. */
+  hasAcceptedDisclosure: boolean;
 }
 
 export type SettingsStore = PersistedStore<Settings>;
@@ -33,6 +35,7 @@ export function createSettingsStore(
       isVoiceEnabled: true,
       isHeadingUp: false,
       hasSeenMountLaw: false,
+      hasAcceptedDisclosure: false,
     },
   );
 }

@@ -33,7 +33,7 @@ test("highlights the card for the rider's ability", async () => {
   await findRoutesToParramatta();
 
   expect(getSelectedCard()).toHaveAccessibleName(
-    "Balanced, Intermediate, Suits you, 1 h 30 min, 24.0 km, 185 m climb",
+    "Balanced, Intermediate, Suits you, 1 h 30 min, 24.0 km, 185 m climb, No riding on busy roads",
   );
 });
 
@@ -135,7 +135,8 @@ test("an offline search can be retried after reconnecting", async () => {
   const { services } = await renderRoutes();
   await typeDestination("Parra");
   await setOnline(services, false);
-  await pressControl("Find routes");
+  fireEvent(screen.getByLabelText("Destination"), "submitEditing");
+  await advanceTime();
   expect(screen.getByText("You're offline")).toBeVisible();
   await setOnline(services, true);
 

@@ -17,6 +17,15 @@ import {
 
 const NSW_ONLY = "Routes are available within New South Wales only.";
 
+function setWindowHeight(height) {
+  fireEvent(screen.getByTestId("map"), "insetsChange", {
+    nativeEvent: {
+      frame: { x: 0, y: 0, width: 320, height },
+      insets: { top: 20, right: 0, bottom: 0, left: 0 },
+    },
+  });
+}
+
 async function setHome() {
   await pressControl("Set Home");
   await typePlace("Your home address", "Red");
@@ -56,6 +65,23 @@ test("asks for a start when location is denied", async () => {
   expect(screen.getByPlaceholderText("Type a start")).toHaveDisplayValue("");
   expect(screen.getByRole("button", { name: "Find routes" })).toBeDisabled();
 });
+
+test.each([
+  [568, 0],
+  [844, 1],
+])(
+  "with suggestions in a window %i points high, the count of Find routes buttons is %i",
+  async (height, expectedCount) => {
+    await renderRoutes();
+    setWindowHeight(height);
+
+    await typeDestination("Parra");
+
+    expect(screen.queryAllByLabelText("Find routes")).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test("a suggestion has its kind, suburb and distance", async () => {
   await renderRoutes();

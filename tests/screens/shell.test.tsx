@@ -1,5 +1,6 @@
 import { expect, it } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { renderApp } from "../support/render-app";
 
@@ -15,6 +16,16 @@ it("switches screens when a tab is pressed", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Learn" }));
 
   expect(await screen.findByRole("heading", { name: "Learn" })).toBeVisible();
+});
+
+it("gives VoiceOver a tab's role and position as its value", async () => {
+  await renderApp();
+
+  const tab = screen.getByRole("tab", { name: "Record" });
+
+  expect(tab.props.accessibilityValue.text).toBe(
+    Platform.select({ ios: "tab, 2 of 5" }),
+  );
 });
 
 it("offers a way back from an unknown link", async () => {

@@ -41,14 +41,20 @@ export function createNorthboundOption(overrides = {}) {
   };
 }
 
-export function renderRecord({ permission = "always", profile = {} } = {}) {
-  return renderSignedIn({
+export async function renderRecord({
+  permission = "always",
+  profile = {},
+  hasAcceptedDisclosure = true,
+} = {}) {
+  const app = await renderSignedIn({
     url: "/record",
     profile: { ability: "beginner", weight_kg: 70, ...profile },
     services: createFakeServices({
       location: new FakeLocationService(permission),
     }),
   });
+  await act(async () => app.core.settings.setState({ hasAcceptedDisclosure }));
+  return app;
 }
 
 export async function attachRoute({ core }) {

@@ -1,5 +1,5 @@
 import type { LocationPermission } from "@/lib/location/location-service";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { POSITION_PRESETS, useGpsState } from "./gps-state";
 import { jumpToPosition } from "./playback";
@@ -12,6 +12,27 @@ function changePermission(permission: LocationPermission): void {
   previewLifecycle.setValue(false);
   previewLocation.setPermission(permission);
   previewLifecycle.setValue(true);
+}
+
+function setStartFailure(shouldFail: boolean): void {
+  previewLocation.startError = shouldFail
+    ? new Error("The preview refused to start location updates")
+    : null;
+}
+
+function TrackingStartControl(): ReactNode {
+  const [shouldFail, setShouldFail] = useState(false);
+  return (
+    <ChoiceControl
+      legend="Location updates"
+      valuesByLabel={{ Available: false, Refused: true }}
+      selectedValue={shouldFail}
+      onSelect={(value) => {
+        setStartFailure(value);
+        setShouldFail(value);
+      }}
+    />
+  );
 }
 
 export function GpsControls(): ReactNode {
@@ -38,6 +59,7 @@ export function GpsControls(): ReactNode {
         selectedValue={accuracyMeters}
         onSelect={(value) => useGpsState.setState({ accuracyMeters: value })}
       />
+      <TrackingStartControl />
       <fieldset>
         <legend>Position</legend>
         {Object.entries(POSITION_PRESETS).map(([name, position]) => (

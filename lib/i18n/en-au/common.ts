@@ -11,6 +11,7 @@ export const common = {
   signIn: "Sign in",
   offline: "You're offline",
   openSettings: "Open Settings",
+  tabPosition: "tab, {{position}} of {{total}}",
   tabs: {
     routes: "Routes",
     record: "Record",

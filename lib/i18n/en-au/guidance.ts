@@ -18,12 +18,13 @@ export const guidance = {
   takeExit_ordinal_few: "Take the {{count}}rd exit",
   takeExit_ordinal_other: "Take the {{count}}th exit",
   unnamedWay: {
-    cycleway: { label: "Bike path", phrase: "the bike path" },
-    quiet: { label: "Quiet street", phrase: "the quiet street" },
-    moderate: { label: "Road", phrase: "the road" },
-    busy: { label: "Busy road", phrase: "the busy road" },
-    walk: { label: "Footpath", phrase: "the footpath" },
+    cycleway: "the bike path",
+    quiet: "the quiet street",
+    moderate: "the road",
+    busy: "the busy road",
+    walk: "the footpath",
   },
+  unnamedWayLabel: "Onto {{way}}",
   pathAlongStreet: {
     cycleway: {
       label: "Path along {{street}}",

@@ -3,6 +3,7 @@ export const record = {
   pause: "Pause",
   resume: "Resume",
   finish: "Finish",
+  acknowledge: "Got it",
   time: "Time",
   speed: "Speed",
   unknownSpeed: "Speed not known",
@@ -91,7 +92,6 @@ export const record = {
     title: "Mount it or pocket it",
     message:
       "By NSW law, your phone must be in a mount on the bike if you look at it while riding.",
-    action: "Got it",
   },
   warning: {
     "not-asked": {

@@ -142,6 +142,7 @@ export const routes = {
     walk: "Walk",
     steps: "Steps",
   },
+  shortWalk: "Short walk",
   noBusyRoads: "No riding on busy roads",
   showDetails: "Details",
   ride: "Ride this route",

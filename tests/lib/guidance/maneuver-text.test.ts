@@ -54,6 +54,12 @@ test("separates the action from its target for the banner", () => {
   });
 });
 
+test("words the target of a turn onto an unnamed road as a phrase", () => {
+  const turn = { ...LEFT_TURN, street_name: null, road_type: "moderate" };
+
+  expect(describeManeuver(turn).target).toBe("Onto the road");
+});
+
 test("names the destination on arrival", () => {
   expect(describeManeuver({ ...LEFT_TURN, kind: "arrive" }, "Manly")).toEqual({
     action: "Arrive",

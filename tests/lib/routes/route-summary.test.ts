@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { calculateRoadMix } from "@/lib/routes/road-mix";
 import {
   describeClimb,
+  describeOption,
   describeWarning,
   listCardWarnings,
 } from "@/lib/routes/route-text";
@@ -46,6 +47,24 @@ test("a narrow card omits lengths but no warning", () => {
     "Walk",
     "Steps",
   ]);
+});
+
+test.each([
+  [5, "Short walk"],
+  [25, "Short walk"],
+  [30, "Walk 30 m"],
+])("a card describes a walk of %i m as %j", (distance_m, expected) => {
+  const warnings = [createWarningFixture("walk", { distance_m })];
+
+  expect(listCardWarnings({ warnings }, "km")).toEqual([expected]);
+});
+
+test("a card with no warnings tells a screen reader so", () => {
+  const option = createOptionFixture("easy", { warnings: [] });
+
+  expect(describeOption(option, "km", false)).toMatch(
+    /No riding on busy roads$/,
+  );
 });
 
 test.each([

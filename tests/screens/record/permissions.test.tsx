@@ -37,6 +37,44 @@ describe("before the first request", () => {
   });
 });
 
+describe("a rider who has not seen the disclosure", () => {
+  async function pressFirstStart() {
+    const app = await renderRecord({ hasAcceptedDisclosure: false });
+    await pressControl("Start");
+    return app;
+  }
+
+  it("sees it on Start, before anything is recorded", async () => {
+    const { services } = await pressFirstStart();
+
+    expect(screen.getByText(/goes to our server/)).toBeVisible();
+    expect(services.location.isTracking).toBe(false);
+  });
+
+  it.each([
+    ["Continue", true],
+    ["Not now", false],
+  ])("presses %s, and tracking is %s", async (buttonName, expected) => {
+    const { services } = await pressFirstStart();
+
+    await pressControl(buttonName);
+
+    expect(services.location.isTracking).toBe(expected);
+  });
+
+  it("sees it only once if they grant location on Record", async () => {
+    const { services } = await renderRecord({
+      permission: "not-asked",
+      hasAcceptedDisclosure: false,
+    });
+    await pressControl("Continue");
+
+    await pressControl("Start");
+
+    expect(services.location.isTracking).toBe(true);
+  });
+});
+
 describe.each([
   ["denied", "Location not allowed", "app"],
   ["approximate", "Precise location is off", "app"],

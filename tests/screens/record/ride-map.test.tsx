@@ -32,6 +32,7 @@ describe("drawing", () => {
     const app = await renderSignedIn({ url: "/record", services });
     await attachRoute(app);
     await pressControl("Start");
+    await pressControl("Continue");
     await rideMeters(app, 300);
     expect(MapView).toHaveBeenCalled();
     MapView.mockClear();

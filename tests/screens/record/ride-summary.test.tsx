@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from "@jest/globals";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import {
   advanceTime,
@@ -117,6 +117,17 @@ describe("Save", () => {
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(listSavedTitles(app)).toEqual([]);
+  });
+
+  it("announces an invalid title to screen readers", async () => {
+    await renderSummary();
+
+    await enterText("Ride title", " ");
+    await pressControl("Save ride");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Give your ride a title.",
+    );
   });
 
   it.each([0, 100])("is disabled for a ride of %i m", async (meters) => {

@@ -123,6 +123,17 @@ describe("warnings", () => {
     expect(screen.getByText("Your phone’s storage is full")).toBeVisible();
     expect(screen.getByLabelText("Distance 1.5 km")).toBeVisible();
   });
+
+  it("keeps an acknowledged storage warning off the map", async () => {
+    const app = await renderRide();
+    fillStorage(app);
+    await rideMeters(app, 100);
+
+    await pressControl("Got it");
+    await rideMeters(app, 100);
+
+    expect(screen.queryByText("Your phone’s storage is full")).toBeNull();
+  });
 });
 
 describe("keep-awake", () => {
