@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import numpy as np
 import pytest
 from sqlalchemy.exc import OperationalError
@@ -56,6 +58,12 @@ def test_build_indexes_places(client):
     assert places[0]["name"] == "Banksia Street"
 
 
+def test_extract_with_missing_nodes_and_members_builds(rebuild_map, output_directory):
+    rebuild_map(Path(__file__).with_name("incomplete_extract.osm"))
+
+    assert measure_trip(load_routing_service(output_directory)) == 900
+
+
 def test_running_service_keeps_its_network_during_a_rebuild(
     rebuild_map, tmp_path, output_directory
 ):
@@ -70,6 +78,11 @@ BAD_EXTRACTS = {
     "missing": (lambda path: path.unlink(), "is not a file"),
     "truncated": (lambda path: path.write_bytes(path.read_bytes()[:-30]), "is not a complete"),
     "another format": (lambda path: path.write_text("<html></html>"), "is not a complete"),
+    "empty": (lambda path: path.write_text(""), r"supported file format\.$"),
+    "another state": (
+        lambda path: path.write_text(path.read_text().replace('lon="151.', 'lon="115.')),
+        "contains no routable ways in New South Wales",
+    ),
     "no highways": (
         lambda path: write_osm_file(path, [Node((0, 0), "place=town")]),
         "contains no routable ways",
@@ -121,6 +134,30 @@ def test_truncated_tile_is_refused(rebuild_map, tmp_path):
 
     with pytest.raises(ExtractError, match=r"is not a complete \.hgt tile"):
         rebuild_map(tmp_path / "map.osm", tmp_path)
+
+
+def test_truncated_tile_with_a_square_number_of_heights_is_refused(rebuild_map, tmp_path):
+    np.zeros((1000, 1000), ">i2").tofile(tmp_path / "S34E151.hgt")
+
+    with pytest.raises(ExtractError, match="byte_count=2000000"):
+        rebuild_map(tmp_path / "map.osm", tmp_path)
+
+
+def test_tiles_of_another_region_are_refused(rebuild_map, tmp_path):
+    np.zeros((1201, 1201), ">i2").tofile(tmp_path / "N34E151.hgt")
+
+    with pytest.raises(ExtractError, match="has no tile that covers"):
+        rebuild_map(tmp_path / "map.osm", tmp_path)
+
+
+@pytest.mark.parametrize("row_count", [1201, 3601])
+def test_uncompressed_tile_gives_heights(rebuild_map, tmp_path, output_directory, row_count):
+    np.full((row_count, row_count), 42, ">i2").tofile(tmp_path / "S34E151.hgt")
+
+    rebuild_map(tmp_path / "map.osm", tmp_path)
+
+    [option] = load_routing_service(output_directory).find_route_options(*TRIP)
+    assert option.elevation_profile[0].elevation_m == 42
 
 
 def test_missing_network_is_refused_with_the_build_command(output_directory):

@@ -20,11 +20,24 @@ def test_start_beside_an_isolated_car_park_routes_from_the_street(create_router)
     assert option.geometry.coordinates[0] == approximate_position((1500, 0))
 
 
-def test_start_in_a_gated_street_routes_from_the_public_street(create_router):
-    gate = Way([(0, 0), (0, 60)], "highway=residential, access=private")
-    router = create_router(STREET, gate, Way([(0, 60), (0, 300)]))
+def test_start_in_a_street_beyond_a_gap_in_the_map_routes_from_the_main_network(create_router):
+    router = create_router(STREET, Way([(0, 60), (0, 300)]))
 
     assert router.list_distances((0, 200), (1000, 0)) == [1000]
+
+
+@pytest.mark.parametrize("tags", ["highway=service, access=private", "highway=construction"])
+def test_start_beyond_a_long_closed_road_routes_from_the_public_street(create_router, tags):
+    closed_ways = Way([(0, 0), (0, 250)], tags), Way([(0, 250), (0, 500)], tags)
+    router = create_router(Way([(-50, 0), *STREET.points]), *closed_ways, ISLAND_STREET)
+
+    assert router.list_distances((0, 500), (1000, 0)) == [1000]
+
+
+def test_start_on_an_island_with_a_proposed_bridge_has_no_route(create_router):
+    router = create_router(STREET, ISLAND_STREET, Way([(0, 0), (0, 500)], "highway=proposed"))
+
+    assert router.find_options((0, 500), (1000, 0)) == []
 
 
 def test_start_on_a_remote_unconnected_path_routes_from_the_street(create_router):

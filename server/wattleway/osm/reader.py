@@ -77,8 +77,10 @@ def read_layer(
                 extract_path, layer=layer_name, where=where, CONFIG_FILE=str(config_path)
             )
         except (DataSourceError, DataLayerError) as error:
+            # After a semicolon, pyogrio suggests another driver, which cannot help here.
+            reason, _, _ = str(error).partition(";")
             raise ExtractError(
-                f"extract_path={extract_path} is not a complete OpenStreetMap extract: {error}"
+                f"extract_path={extract_path} is not a complete OpenStreetMap extract: {reason}"
             ) from error
     # A relation that the extract's boundary cuts can have an open ring, which "fix" closes.
     geometries = shapely.from_wkb(wkb, on_invalid="fix")

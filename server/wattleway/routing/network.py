@@ -135,6 +135,5 @@ def list_vertices(edges: RecordArray) -> tuple[IndexArray, IndexArray]:
     """Return two parallel arrays: an index into `edges`, and each of its vertices in order."""
     spans = edges["last_vertex"] - edges["first_vertex"]
     edge_indices, offsets = enumerate_ranges(np.abs(spans) + 1)
-    return edge_indices, edges["first_vertex"][edge_indices] + offsets * np.sign(spans)[
-        edge_indices
-    ]
+    steps = np.sign(spans)[edge_indices]
+    return edge_indices, edges["first_vertex"][edge_indices] + offsets * steps

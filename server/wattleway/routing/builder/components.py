@@ -1,23 +1,25 @@
 """Finds the parts of the network in which every edge can be reached from every other."""
 
 import numpy as np
+import shapely
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
 from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, RecordArray
-from wattleway.routing.builder.topology import Topology
+from wattleway.routing.builder.extract import Ways
+from wattleway.routing.builder.topology import NO_NODE, Topology
 from wattleway.routing.network import NO_COMPONENT, EdgeFlag, has_flag, is_road, list_exits
 
 MAX_GAP_M = 150.0
 
 
-def assign_components(topology: Topology, ferry_coordinates: FloatArray) -> None:
+def assign_components(topology: Topology, ways: Ways) -> None:
     """Set `component` on the edges of the main network and of islands, else NO_COMPONENT.
 
-    An island is far from the main network, and has a street or a ferry. Any other part is a gated
-    area or a gap in the map, such as a car park with no mapped entrance. A rider there can reach
-    the main network, so routes start from it.
+    An island is far from the main network, has no private road to it, and has a street or a ferry.
+    Any other part is a gated area or a gap in the map, such as a car park with no mapped entrance.
+    A rider there can reach the main network, so routes start from it.
     """
     edges = topology.edges
     components = _find_strong_components(topology)
@@ -29,9 +31,11 @@ def assign_components(topology: Topology, ferry_coordinates: FloatArray) -> None
     others, other_components = edges[is_connected & ~is_main], components[is_connected & ~is_main]
     main_coordinates = topology.node_coordinates[np.unique(edges["end_node"][is_main])]
     is_public_street = is_road(others) & ~has_flag(others, EdgeFlag.SERVICE_ROAD | EdgeFlag.TRAIL)
+    node_groups = _group_linked_nodes(topology, ways)
+    is_linked = np.isin(node_groups[others["end_node"]], node_groups[edges["end_node"][is_main]])
     islands = np.setdiff1d(
-        other_components[is_public_street | _is_near(topology, others, ferry_coordinates)],
-        other_components[_is_near(topology, others, main_coordinates)],
+        other_components[is_public_street | _is_near(topology, others, ways.ferry_coordinates)],
+        other_components[is_linked | _is_near(topology, others, main_coordinates)],
     )
     edges["component"] = np.where(is_main | np.isin(components, islands), components, NO_COMPONENT)
 
@@ -47,6 +51,22 @@ def _find_strong_components(topology: Topology) -> IndexArray:
         shape=(len(edges), len(edges)),
     )
     return np.asarray(connected_components(turns, connection="strong")[1])
+
+
+def _group_linked_nodes(topology: Topology, ways: Ways) -> IndexArray:
+    """Return equal numbers for nodes that permitted or omitted ways join, in either direction."""
+    node_count = len(topology.nodes)
+    coordinates, line_indices = shapely.get_coordinates(ways.omitted_lines, return_index=True)
+    # A vertex that is not on the network is numbered after the nodes.
+    _, point_indices = np.unique(coordinates, axis=0, return_inverse=True)
+    nodes = topology.find_adjacent_nodes(coordinates)
+    points = np.where(nodes == NO_NODE, node_count + point_indices, nodes)
+    is_segment = np.diff(line_indices) == 0
+    starts = np.append(topology.start_nodes[topology.is_permitted], points[:-1][is_segment])
+    ends = np.append(topology.edges["end_node"][topology.is_permitted], points[1:][is_segment])
+    size = node_count + len(coordinates)
+    links = csr_array((np.ones(len(starts), bool), (starts, ends)), shape=(size, size))
+    return np.asarray(connected_components(links, directed=False)[1][:node_count])
 
 
 def _is_near(topology: Topology, edges: RecordArray, coordinates: FloatArray) -> BoolArray:

@@ -111,9 +111,9 @@ def _measure_hills(topology: Topology, elevations_m: FloatArray) -> tuple[FloatA
         return totals
 
     steep_ascents_m = sum_rise_beyond(MAX_COMFORTABLE_CLIMB_GRADIENT)
-    steep_descents_m = sum_rise_beyond(MAX_COMFORTABLE_DESCENT_GRADIENT)[
-        topology.edges["reverse_edge"]
-    ]
+    # An edge descends as much as its reverse climbs.
+    reverse_edges = topology.edges["reverse_edge"]
+    steep_descents_m = sum_rise_beyond(MAX_COMFORTABLE_DESCENT_GRADIENT)[reverse_edges]
     return sum_rise_beyond(0), (
         STRESS_PER_STEEP_ASCENT_M * steep_ascents_m + STRESS_PER_STEEP_DESCENT_M * steep_descents_m
     )

@@ -1,7 +1,6 @@
 """Gives each vertex a height from SRTM-format `.hgt` or `.hgt.gz` tiles."""
 
 import gzip
-import math
 import re
 import zlib
 from pathlib import Path
@@ -20,6 +19,8 @@ from wattleway.routing.network import EdgeFlag, has_flag
 
 TILE_NAME_PATTERN = re.compile(r"([NS])(\d\d)([EW])(\d{3})\.hgt(\.gz)?", re.IGNORECASE)
 VOID_HEIGHT = -32768
+# 3 and 1 arc-second tiles are squares of 16-bit heights.
+ROW_COUNT_BY_BYTE_COUNT = {2 * row_count**2: row_count for row_count in (1201, 3601)}
 
 # Keyed by the longitude and latitude of the tile's south-west corner.
 TilePaths = dict[tuple[int, int], Path]
@@ -54,15 +55,17 @@ def compute_vertex_elevations(topology: Topology, tile_paths: TilePaths) -> Floa
 
 
 def _read_tile(path: Path) -> NDArray[np.int16]:
+    message = f"tile_path={path} is not a complete .hgt tile"
     try:
         content = path.read_bytes()
-        heights = np.frombuffer(
-            gzip.decompress(content) if path.suffix.lower() == ".gz" else content, ">i2"
-        )
-        side = max(math.isqrt(len(heights)), 2)
-        return heights.reshape(side, side).astype(np.int16)
-    except (OSError, EOFError, ValueError, zlib.error) as error:
-        raise ExtractError(f"tile_path={path} is not a complete .hgt tile: {error}") from error
+        if path.suffix.lower() == ".gz":
+            content = gzip.decompress(content)
+    except (OSError, EOFError, zlib.error) as error:
+        raise ExtractError(f"{message}: {error}") from error
+    row_count = ROW_COUNT_BY_BYTE_COUNT.get(len(content))
+    if row_count is None:
+        raise ExtractError(f"{message}: byte_count={len(content)} is not that of 1201 or 3601 rows")
+    return np.frombuffer(content, ">i2").reshape(row_count, row_count).astype(np.int16)
 
 
 def _sample_tile(heights: NDArray[np.int16], offsets: FloatArray) -> FloatArray:

@@ -8,12 +8,14 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
+from wattleway.core.geo import NSW_MAX_LAT, NSW_MAX_LON, NSW_MIN_LAT, NSW_MIN_LON
 from wattleway.osm.reader import ExtractError, Layer, read_layer
 from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, RecordArray
 from wattleway.routing.builder.access import Tags, has_traffic_in_direction, is_impassable_barrier
 from wattleway.routing.builder.classification import WAY_TAG_KEYS, classify_way
 from wattleway.routing.network import EdgeFlag, RoadClass
 
+NSW_BOX = shapely.box(NSW_MIN_LON, NSW_MIN_LAT, NSW_MAX_LON, NSW_MAX_LAT)
 NODE_TAG_KEYS = (
     *("highway", "crossing", "crossing:markings", "crossing:signals"),
     *("barrier", "access", "vehicle", "bicycle", "locked"),
@@ -34,6 +36,8 @@ class Ways:
     name_indices: IndexArray
     names: list[str]
     ferry_coordinates: FloatArray
+    # The highways that are left out, such as private roads, as Shapely lines.
+    omitted_lines: NDArray[np.object_]
 
 
 @dataclass(frozen=True)
@@ -56,10 +60,14 @@ def read_ways(extract_path: Path) -> Ways:
     directions = _classify_directions(layer)
     has_length = shapely.length(layer.geometries) > 0
     is_permitted = has_length & directions["is_permitted"].any(axis=1)
-    if not is_permitted.any():
-        raise ExtractError(f"extract_path={extract_path} contains no routable ways")
+    if not any(NSW_BOX.intersects(line) for line in layer.geometries[is_permitted]):
+        raise ExtractError(
+            f"extract_path={extract_path} contains no routable ways in New South Wales"
+        )
     # A busy road that is closed to bicycles stays, because routes cross it.
     is_kept = is_permitted | (has_length & (directions["road_class"] == RoadClass.BUSY).any(axis=1))
+    is_ferry = layer.tags["route"] == "ferry"
+    is_omitted = ~is_kept & ~is_ferry & (layer.tags["highway"] != "proposed")
     lines, directions = layer.geometries[is_kept], directions[is_kept]
     directions["flags"][_find_signed_routes(extract_path, lines)] |= EdgeFlag.SIGNED_ROUTE.value
 
@@ -78,7 +86,8 @@ def read_ways(extract_path: Path) -> Ways:
         directions=directions,
         name_indices=np.array(name_indices),
         names=list(index_by_name),
-        ferry_coordinates=shapely.get_coordinates(layer.geometries[layer.tags["route"] == "ferry"]),
+        ferry_coordinates=shapely.get_coordinates(layer.geometries[is_ferry]),
+        omitted_lines=layer.geometries[is_omitted],
     )
 
 

@@ -35,7 +35,7 @@ def build_road_network(
 
     report_step("Applying turn restrictions")
     forbid_turns(topology, read_turn_restrictions(extract_path), tagged.barriers)
-    assign_components(topology, ways.ferry_coordinates)
+    assign_components(topology, ways)
     if (topology.edges["component"] == NO_COMPONENT).all():
         raise ExtractError(f"extract_path={extract_path} contains no connected routable ways")
 
@@ -44,6 +44,11 @@ def build_road_network(
 
     report_step("Computing elevations and costs")
     elevations_m = compute_vertex_elevations(topology, tile_paths)
+    if tile_paths and np.isnan(elevations_m).all():
+        raise ExtractError(
+            f"elevation_directory={elevation_directory} has no tile that covers"
+            f" extract_path={extract_path}"
+        )
     edge_costs = compute_edge_costs(topology, elevations_m)
 
     report_step("Computing landmark costs")

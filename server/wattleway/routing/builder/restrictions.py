@@ -87,6 +87,7 @@ def _find_restricted_turn(
     if first is None or second is None:
         return None
     edges = topology.edges
+    # The sign of the turn angle that the restriction names, or 0 for straight on and U-turns.
     side = ("right" in restriction.kind) - ("left" in restriction.kind)
 
     def rate_turn(turn: tuple[int, int]) -> tuple[bool, bool]:

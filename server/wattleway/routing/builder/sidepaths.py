@@ -38,10 +38,8 @@ def name_sidepaths(topology: Topology) -> None:
         samples.ravel(), MAX_STREET_DISTANCE_M, return_distance=True, all_matches=False
     )
     names, distances_m = np.full(samples.shape, NO_NAME), np.zeros(samples.shape)
-    sampled_paths, nearest_streets = (
-        paths[sample_indices // len(SAMPLE_FRACTIONS)],
-        streets[street_indices],
-    )
+    sampled_paths = paths[sample_indices // len(SAMPLE_FRACTIONS)]
+    nearest_streets = streets[street_indices]
     is_same_level = has_flag(sampled_paths, EdgeFlag.BRIDGE) == has_flag(
         nearest_streets, EdgeFlag.BRIDGE
     )
@@ -50,7 +48,8 @@ def name_sidepaths(topology: Topology) -> None:
 
     sampled_lengths_m = paths["length_m"] * np.ptp(SAMPLE_FRACTIONS)
     is_parallel = np.ptp(distances_m, axis=1) <= MAX_DIVERGENCE * sampled_lengths_m
-    path_names = np.where(is_parallel & (np.ptp(names, axis=1) == 0), names[:, 0], NO_NAME)
+    has_one_street = np.ptp(names, axis=1) == 0
+    path_names = np.where(is_parallel & has_one_street, names[:, 0], NO_NAME)
     edges["name_index"][path_indices] = edges["name_index"][paths["reverse_edge"]] = path_names
 
 

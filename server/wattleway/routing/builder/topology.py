@@ -14,7 +14,12 @@ from wattleway.routing.geometry import (
     measure_bearings,
     measure_cumulative_distances,
 )
-from wattleway.routing.network import COORDINATE_UNITS_PER_DEGREE, EDGE_DTYPE, NODE_DTYPE
+from wattleway.routing.network import (
+    COORDINATE_UNITS_PER_DEGREE,
+    EDGE_DTYPE,
+    NODE_DTYPE,
+    list_vertices,
+)
 
 NO_NODE = -1
 # Long enough to ignore a kink in the last metres before a junction.
@@ -46,9 +51,19 @@ class Topology:
 
     def find_nodes(self, coordinates: FloatArray) -> IndexArray:
         """Return the node at each coordinate, or NO_NODE."""
-        keys = _encode_z_order(coordinates)
-        indices = np.searchsorted(self.node_keys, keys).clip(max=len(self.node_keys) - 1)
-        return np.where(self.node_keys[indices] == keys, indices, NO_NODE)
+        indices, is_found = _search_keys(self.node_keys, coordinates)
+        return np.where(is_found, indices, NO_NODE)
+
+    def find_adjacent_nodes(self, coordinates: FloatArray) -> IndexArray:
+        """Return an end of a permitted edge that has a vertex at each coordinate, or NO_NODE."""
+        is_forward = self.edges["first_vertex"] < self.edges["last_vertex"]
+        is_usable = self.is_permitted | self.is_permitted[self.edges["reverse_edge"]]
+        edges = self.edges[is_forward & is_usable]
+        edge_indices, vertices = list_vertices(edges)
+        vertex_keys = _encode_z_order(self.coordinates[vertices])
+        order = np.argsort(vertex_keys)
+        indices, is_found = _search_keys(vertex_keys[order], coordinates)
+        return np.where(is_found, edges["end_node"][edge_indices[order[indices]]], NO_NODE)
 
     def create_node_mask(self, coordinates: FloatArray) -> BoolArray:
         """Return whether each node is at one of `coordinates`."""
@@ -78,6 +93,7 @@ def build_topology(ways: Ways, split_coordinates: FloatArray) -> Topology:
     edges = np.zeros(len(starts), EDGE_DTYPE)
     edges["first_vertex"], edges["last_vertex"] = node_vertices[starts], node_vertices[ends]
     edges["end_node"] = node_indices[ends]
+    # Before sorting, an edge's reverse is half the array away; argsort(order) is its sorted index.
     edges["reverse_edge"] = np.roll(np.argsort(order), len(piece_starts))
     edges["name_index"] = ways.name_indices[way_indices]
     edges["road_class"], edges["flags"] = directions["road_class"], directions["flags"]
@@ -114,6 +130,15 @@ def _encode_z_order(coordinates: FloatArray) -> NDArray[np.uint64]:
         bits |= bits << np.uint64(shift)
         bits &= np.uint64(mask)
     return bits[:, 0] | bits[:, 1] << np.uint64(1)
+
+
+def _search_keys(
+    sorted_keys: NDArray[np.uint64], coordinates: FloatArray
+) -> tuple[IndexArray, BoolArray]:
+    """Return each coordinate's index in `sorted_keys`, and whether its key is at that index."""
+    keys = _encode_z_order(coordinates)
+    indices = np.searchsorted(sorted_keys, keys).clip(max=len(sorted_keys) - 1)
+    return indices, sorted_keys[indices] == keys
 
 
 def _find_node_vertices(
