@@ -59,3 +59,37 @@ def test_route_that_overlaps_easy_by_just_over_90_percent_is_dropped(create_rout
     router = create_router(*create_bypass_after_street(2710))
 
     assert router.list_distances((-2710, 0), (300, 0)) == [3310]
+
+
+def create_cycleway_with_busy_section():
+    """Return a 1,400 m detour from (0, 0) to (1000, 0), with 100 m of busy road."""
+    return (
+        Way([(0, 0), (0, 200), (450, 200)], "highway=cycleway"),
+        Way([(450, 200), (550, 200)], "highway=secondary"),
+        Way([(550, 200), (1000, 200), (1000, 0)], "highway=cycleway"),
+        Node((450, 200), "highway=traffic_signals"),
+    )
+
+
+def create_streets(link_tags):
+    """Return a 1,360 m detour with a 20 m link, and slightly more stress than the cycleway."""
+    return (
+        Way([(0, 0), (0, -180), (430, -180)]),
+        Way([(430, -180), (450, -180)], link_tags),
+        Way([(450, -180), (1000, -180)], "highway=tertiary, surface=asphalt"),
+        Way([(1000, -180), (1000, 0)]),
+    )
+
+
+def test_longer_route_with_more_busy_road_and_similar_stress_is_dropped(create_router):
+    router = create_router(
+        *create_cycleway_with_busy_section(), *create_streets("highway=tertiary")
+    )
+
+    assert summarize_options(router.find_options((0, 0), (1000, 0))) == [("easy", "beginner", 1360)]
+
+
+def test_longer_route_with_more_busy_road_is_easy_where_it_avoids_walking(create_router):
+    router = create_router(*create_cycleway_with_busy_section(), *create_streets("highway=footway"))
+
+    assert router.list_distances((0, 0), (1000, 0)) == [1400, 1360]

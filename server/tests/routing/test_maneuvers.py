@@ -1,6 +1,6 @@
 import pytest
 
-from tests.routing.osm_maps import Way
+from tests.routing.osm_maps import Relation, Way
 from tests.routing.routers import list_turns
 
 START = (0, -300)
@@ -37,7 +37,7 @@ def test_maneuvers_give_the_position_and_the_distance_to_the_next(create_router)
         ((140, 200), "slight_right"),
         ((200, 0), "right"),
         ((140, -200), "sharp_right"),
-        ((30, -200), "u_turn"),
+        ((30, -200), "sharp_right"),
     ],
 )
 def test_kind_follows_the_angle_of_the_turn(create_router, destination, expected_kind):
@@ -145,3 +145,42 @@ def test_roundabout_is_one_maneuver_that_counts_street_exits(
         exit_number,
         street_name,
     )
+
+
+def test_crossing_to_the_other_carriageway_is_a_u_turn(create_router):
+    loop = [START, (0, 0), (0, 300), (10, 300), (10, 0), (10, -300), START]
+    router = create_router(
+        Way(loop, "highway=residential, oneway=yes, name=First Street"),
+        Way([(0, 0), (10, 0)]),
+    )
+
+    assert list_turns(router.find_easy_option((0, -200), (10, -200))) == [
+        ("u_turn", "First Street")
+    ]
+
+
+def test_left_turn_of_more_than_180_degrees_is_to_the_left(create_router):
+    router = create_router(
+        FIRST_STREET,
+        Way([(0, 0), (-18, 0)], "highway=cycleway"),
+        Way([(-18, 0), (42, -150)], "highway=cycleway, name=Bay Run"),
+    )
+
+    assert list_turns(router.find_easy_option(START, (42, -150))) == [("sharp_left", "Bay Run")]
+
+
+@pytest.mark.parametrize("dead_end_length_m", [8, 80])
+def test_u_turn_at_a_dead_end_is_given(create_router, dead_end_length_m):
+    second_street = create_street("Second Street", (0, 0), (300, 0))
+    members = [("from", FIRST_STREET), ("via", (0, 0)), ("to", second_street)]
+    router = create_router(
+        FIRST_STREET,
+        second_street,
+        create_street("Second Street", (0, 0), (-dead_end_length_m, 0)),
+        Relation(members, "type=restriction, restriction=no_right_turn"),
+    )
+
+    assert list_turns(router.find_easy_option(START, (300, 0))) == [
+        ("left", "Second Street"),
+        ("u_turn", "Second Street"),
+    ]

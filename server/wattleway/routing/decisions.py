@@ -58,7 +58,7 @@ def find_decisions(network: RoadNetwork, route: Route) -> Decisions:
     fork_sides = np.zeros(len(route.junctions), int)
     fork_sides[junctions[is_fork]] = np.sign(route_angles - exit_angles)[is_fork]
 
-    is_decision = np.diff(identify_ways(route.edges)) != 0
+    is_decision = (np.diff(identify_ways(route.edges)) != 0) | route.is_reversal
     is_decision[junctions[is_fork | (is_turn & (is_mistakable | continues_way))]] = True
     is_side_street = is_road(exits) & ~has_flag(exits, EdgeFlag.CAR_PARK | EdgeFlag.TRAIL)
     return Decisions(

@@ -27,6 +27,6 @@ def estimate_duration_s(route: Route, terrain: Terrain | None) -> int:
     return round(
         moving_s
         + SECONDS_PER_SIGNAL * route.count_intersections(route.junctions["has_signals"])
-        + SECONDS_PER_CROSSING * route.count_intersections(route.is_uncontrolled_crossing)
+        + SECONDS_PER_CROSSING * route.uncontrolled_crossing_count
         + SECONDS_PER_TURN * route.turn_count
     )

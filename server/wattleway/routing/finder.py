@@ -46,7 +46,7 @@ class RouteFinder:
         try:
             workspace = self._idle_workspaces.get_nowait()
         except Empty:
-            workspace = create_workspace(len(self._network.edges))
+            workspace = _create_workspace(len(self._network.edges))
         for route in penalized_routes:
             workspace.is_penalized[route.edge_indices] = True
         yield workspace
@@ -56,7 +56,7 @@ class RouteFinder:
         self._idle_workspaces.put(workspace)
 
 
-def create_workspace(edge_count: int) -> Workspace:
+def _create_workspace(edge_count: int) -> Workspace:
     return Workspace(
         labels=np.full((edge_count, 2), np.inf, np.float32),
         parents=np.empty((edge_count, 2), np.int32),

@@ -8,7 +8,7 @@ import numpy as np
 from wattleway.routing.arrays import FloatArray, find_true_runs
 from wattleway.routing.decisions import Decisions, classify_way_kinds, find_decisions, identify_ways
 from wattleway.routing.geometry import interpolate_points, measure_bearings, subtract_bearings
-from wattleway.routing.network import NO_NAME, EdgeFlag, RoadClass, RoadNetwork, has_flag
+from wattleway.routing.network import NO_NAME, EdgeFlag, RoadClass, RoadNetwork, has_flag, is_road
 from wattleway.routing.route import Route
 from wattleway.routing.schemas import Maneuver, ManeuverKind
 
@@ -22,9 +22,9 @@ TURN_KINDS = (
     (25, ManeuverKind.CONTINUE, ManeuverKind.CONTINUE),
     (50, ManeuverKind.SLIGHT_LEFT, ManeuverKind.SLIGHT_RIGHT),
     (130, ManeuverKind.LEFT, ManeuverKind.RIGHT),
-    (165, ManeuverKind.SHARP_LEFT, ManeuverKind.SHARP_RIGHT),
-    (180, ManeuverKind.U_TURN, ManeuverKind.U_TURN),
+    (np.inf, ManeuverKind.SHARP_LEFT, ManeuverKind.SHARP_RIGHT),
 )
+MIN_U_TURN_DEGREES = 165
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,8 @@ class Turn:
 
     first_edge: int
     exit_edge: int
-    kind: ManeuverKind = ManeuverKind.CONTINUE
+    # CONTINUE for a turn whose angle is not classified yet.
+    kind: ManeuverKind
     roundabout_exit: int | None = None
 
 
@@ -42,7 +43,7 @@ def list_maneuvers(network: RoadNetwork, route: Route) -> list[Maneuver]:
     boundaries_m = route.edge_boundaries_m.tolist()
     departure, *turns = _merge_turns(_list_turns(route, decisions), boundaries_m)
     turns = [
-        turn if turn.roundabout_exit else replace(turn, kind=_classify_turn(turn, angle, decisions))
+        replace(turn, kind=_classify_turn(route, turn, angle, decisions))
         for turn, angle in zip(turns, _measure_angles(route, turns), strict=True)
     ]
     arrival = Turn(len(route.edges), len(route.edges) - 1, ManeuverKind.ARRIVE)
@@ -70,7 +71,10 @@ def _list_turns(route: Route, decisions: Decisions) -> list[Turn]:
             exit_number = 1 + int(decisions.has_side_street[first_edge : exit_edge - 1].sum())
             turns.append(Turn(first_edge, exit_edge, ManeuverKind.ROUNDABOUT, exit_number))
             is_decision[first_edge - 1 : exit_edge] = False
-    turns += [Turn(edge, edge) for edge in (np.flatnonzero(is_decision) + 1).tolist()]
+    is_reversal = route.is_reversal
+    for junction in np.flatnonzero(is_decision).tolist():
+        kind = ManeuverKind.U_TURN if is_reversal[junction] else ManeuverKind.CONTINUE
+        turns.append(Turn(junction + 1, junction + 1, kind))
     return sorted(turns, key=lambda turn: turn.first_edge)
 
 
@@ -79,7 +83,8 @@ def _merge_turns(turns: list[Turn], boundaries_m: list[float]) -> list[Turn]:
     for turn in turns[1:]:
         previous, start_m = merged[-1], boundaries_m[turn.first_edge]
         if (
-            turn.kind is not ManeuverKind.ROUNDABOUT
+            turn.kind is ManeuverKind.CONTINUE
+            and previous.kind is not ManeuverKind.U_TURN
             and start_m - boundaries_m[previous.exit_edge] < MERGE_DISTANCE_M
             and start_m - boundaries_m[previous.first_edge] < MAX_MERGED_LENGTH_M
         ):
@@ -90,18 +95,28 @@ def _merge_turns(turns: list[Turn], boundaries_m: list[float]) -> list[Turn]:
 
 
 def _measure_angles(route: Route, turns: list[Turn]) -> FloatArray:
-    """Return the change of direction from just before each turn to just after it."""
+    """Return the change of direction from just before each turn to just after it.
+
+    A right turn is positive. A hairpin can exceed 180 degrees, and keeps its side.
+    """
     starts_m = route.edge_boundaries_m[[turn.first_edge for turn in turns]]
     ends_m = route.edge_boundaries_m[[turn.exit_edge for turn in turns]]
+    # A direction is measured no further than the neighbouring turn.
+    before_m = np.maximum(starts_m - MERGE_DISTANCE_M, np.append(0, ends_m[:-1]))
+    after_m = np.minimum(ends_m + MERGE_DISTANCE_M, np.append(starts_m[1:], route.distance_m))
     before, start, end, after = interpolate_points(
-        route.coordinates,
-        route.distances_m,
-        [starts_m - MERGE_DISTANCE_M, starts_m, ends_m, ends_m + MERGE_DISTANCE_M],
+        route.coordinates, route.distances_m, [before_m, starts_m, ends_m, after_m]
     )
-    return subtract_bearings(measure_bearings(end, after), measure_bearings(before, start))
+    incoming, outgoing = measure_bearings(before, start), measure_bearings(end, after)
+    middle = np.where(ends_m > starts_m, measure_bearings(start, end), incoming)
+    return subtract_bearings(middle, incoming) + subtract_bearings(outgoing, middle)
 
 
-def _classify_turn(turn: Turn, angle: float, decisions: Decisions) -> ManeuverKind:
+def _classify_turn(route: Route, turn: Turn, angle: float, decisions: Decisions) -> ManeuverKind:
+    if turn.kind is not ManeuverKind.CONTINUE:
+        return turn.kind
+    if abs(angle) >= MIN_U_TURN_DEGREES and _stays_on_road(route, turn):
+        return ManeuverKind.U_TURN
     kind = next(
         right if angle > 0 else left
         for max_degrees, left, right in TURN_KINDS
@@ -111,6 +126,12 @@ def _classify_turn(turn: Turn, angle: float, decisions: Decisions) -> ManeuverKi
     if kind is ManeuverKind.CONTINUE and fork_side != 0:
         return ManeuverKind.SLIGHT_RIGHT if fork_side > 0 else ManeuverKind.SLIGHT_LEFT
     return kind
+
+
+def _stays_on_road(route: Route, turn: Turn) -> bool:
+    edges = route.edges[[turn.first_edge - 1, turn.exit_edge]]
+    incoming_name, outgoing_name = edges["name_index"]
+    return bool(is_road(edges).all() and incoming_name == outgoing_name)
 
 
 def _drop_needless_turns(route: Route, turns: list[Turn], boundaries_m: list[float]) -> list[Turn]:

@@ -68,12 +68,21 @@ class Route:
         return np.asarray(is_crossing & ~self.junctions["has_zebra_crossing"])
 
     @property
+    def is_reversal(self) -> BoolArray:
+        """Whether the route leaves each junction along the way that it arrived on."""
+        return np.asarray(self.edges["reverse_edge"][:-1] == self.edge_indices[1:])
+
+    @property
     def turn_angles(self) -> FloatArray:
         return subtract_bearings(self.edges["start_bearing"][1:], self.edges["end_bearing"][:-1])
 
     @property
     def turn_count(self) -> int:
         return int(np.count_nonzero(np.abs(self.turn_angles) >= MIN_SIDE_TURN_DEGREES))
+
+    @property
+    def uncontrolled_crossing_count(self) -> int:
+        return self.count_intersections(self.is_uncontrolled_crossing)
 
     @property
     def stress(self) -> float:
@@ -83,6 +92,9 @@ class Route:
 
     def get_road_type(self, edge_position: int) -> RoadType:
         return RoadType[RoadClass(self.edges["road_class"][edge_position]).name]
+
+    def measure_class_length_m(self, road_class: RoadClass) -> float:
+        return float(self.edge_lengths_m[self.edges["road_class"] == road_class].sum())
 
     def count_intersections(self, junction_mask: BoolArray) -> int:
         """Count the selected junctions, taking those of one intersection together."""
@@ -97,9 +109,12 @@ def create_route(
     path_positions, vertices = list_vertices(network.edges[path])
     line = network.vertex_coordinates[vertices] / COORDINATE_UNITS_PER_DEGREE
     distances_m = measure_cumulative_distances(line)
-    boundaries_m = np.append(0, distances_m[np.diff(path_positions, append=-1) != 0])
-    start_m = np.interp(dict(start)[path[0]], (0, 1), boundaries_m[:2])
-    end_m = np.interp(dict(destination)[path[-1]], (0, 1), boundaries_m[-2:])
+    is_edge_end = np.diff(path_positions, append=-1) != 0
+    boundaries_m = np.append(0, distances_m[is_edge_end])
+    # An endpoint pairs each direction of its edge with a fraction of that edge.
+    start_fraction, end_fraction = dict(start)[path[0]], dict(destination)[path[-1]]
+    start_m = np.interp(start_fraction, (0, 1), boundaries_m[:2])
+    end_m = np.interp(end_fraction, (0, 1), boundaries_m[-2:])
     if end_m - start_m < MIN_ROUTE_LENGTH_M:
         return None
 

@@ -5,13 +5,7 @@ from itertools import islice
 import numpy as np
 
 from wattleway.routing.arrays import BoolArray, FloatArray, IndexArray, find_true_runs
-from wattleway.routing.network import (
-    EdgeFlag,
-    RoadClass,
-    RoadNetwork,
-    has_flag,
-    list_exits,
-)
+from wattleway.routing.network import EdgeFlag, RoadClass, RoadNetwork, has_flag, list_exits
 from wattleway.routing.route import Route
 from wattleway.routing.schemas import RouteWarning, WarningKind
 from wattleway.routing.terrain import Terrain
@@ -57,6 +51,7 @@ def _describe_edges(
 def _describe_steep_climbs(network: RoadNetwork, route: Route, terrain: Terrain) -> RouteWarning:
     distances_m = terrain.distances_m
     is_steep = terrain.measure_gradients(distances_m) >= MIN_STEEP_GRADIENT
+    # [climb, start or end]
     climbs_m = distances_m[np.array(find_true_runs(is_steep), int).reshape(-1, 2)]
     climbs_m = climbs_m[np.ptp(climbs_m, axis=1) >= MIN_STEEP_LENGTH_M]
     lengths_m = np.ptp(climbs_m, axis=1)
@@ -76,7 +71,7 @@ def _describe_crossings(network: RoadNetwork, route: Route) -> RouteWarning:
     return RouteWarning(
         kind=WarningKind.UNCONTROLLED_CROSSING,
         distance_m=0,
-        count=route.count_intersections(route.is_uncontrolled_crossing),
+        count=route.uncontrolled_crossing_count,
         street_names=_rank_names(network, name_indices, np.ones(len(name_indices))),
     )
 

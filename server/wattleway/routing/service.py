@@ -5,11 +5,7 @@ from pathlib import Path
 from wattleway.core.geo import Coordinate
 from wattleway.routing.finder import RouteFinder
 from wattleway.routing.labels import add_alternative, label_routes
-from wattleway.routing.network import (
-    COORDINATE_UNITS_PER_DEGREE,
-    NO_COMPONENT,
-    RoadNetwork,
-)
+from wattleway.routing.network import COORDINATE_UNITS_PER_DEGREE, NO_COMPONENT, RoadNetwork
 from wattleway.routing.network_file import load_road_network
 from wattleway.routing.options import create_route_option
 from wattleway.routing.profiles import BALANCED_PROFILE, COST_PROFILES, DIRECT_PROFILE, EASY_PROFILE
@@ -33,11 +29,11 @@ class NetworkRoutingService:
             return []
         routes = label_routes(candidates)
         for profile in ALTERNATIVE_PROFILES:
-            if len(routes) < len(RouteLabel):
-                alternative = self._finder.find_route(
-                    start, destination, profile, [*routes.values()]
-                )
-                routes = add_alternative(routes, alternative) if alternative else routes
+            if len(routes) == len(RouteLabel):
+                break
+            shown_routes = list(routes.values())
+            if alternative := self._finder.find_route(start, destination, profile, shown_routes):
+                routes = add_alternative(routes, alternative)
         return [create_route_option(self._network, route, label) for label, route in routes.items()]
 
 
