@@ -51,7 +51,9 @@ function RouteDetails({ option }: { option: RouteOption }): ReactNode {
 
   function createGpxFile(): GpxFile {
     return createRouteGpx(
-      t("routes.details.gpxTitle", { title, destination }),
+      destination
+        ? t("routes.details.gpxTitle", { title, destination })
+        : title,
       option.geometry.coordinates.map(toLatLon),
     );
   }

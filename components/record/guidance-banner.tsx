@@ -11,7 +11,7 @@ import { BannerPanel, type BannerPanelProps } from "./banner-panel";
 import { TurnBanner } from "./turn-banner";
 
 interface GuidanceBannerProps {
-  destinationName: string;
+  destinationName?: string;
   isLocked: boolean;
   onFinish: () => void;
 }
@@ -42,7 +42,7 @@ export function GuidanceBanner({
           icon="flag-checkered"
           tone="success"
           title={t("record.guidance.arrived.title")}
-          message={destinationName}
+          message={destinationName ?? t("guidance.unnamedDestination.label")}
           actions={isLocked ? [] : [finishAction]}
         />
       );

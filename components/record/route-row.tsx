@@ -23,15 +23,17 @@ export function RouteRow({
 }: RouteRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const destination =
+    destinationName ?? t("guidance.unnamedDestination.phrase");
 
   return (
     <View style={styles.row}>
       <IconTile icon="flag-checkered" size={SIZE.touchTarget} />
       <View accessible style={styles.text}>
-        <AppText variant="row" weight="bold" numberOfLines={2}>
-          {t("record.route.destination", { destination: destinationName })}
+        <AppText variant="mapTitle" numberOfLines={2}>
+          {t("record.route.destination", { destination })}
         </AppText>
-        <AppText variant="secondary" weight="semibold" color="muted">
+        <AppText variant="mapDetail" weight="semibold" color="muted">
           {joinDetails([
             t(`routes.label.${option.label}`),
             formatDistance(option.distance_m, units).text,

@@ -14,7 +14,7 @@ import { BannerPanel } from "./banner-panel";
 
 interface TurnBannerProps {
   progress: RouteProgress;
-  destinationName: string;
+  destinationName?: string;
 }
 
 export function TurnBanner({

@@ -94,7 +94,10 @@ const TurnRow = memo(function TurnRow({
           size={32}
         />
         <View style={styles.texts}>
-          <MatchedText variant="body" spans={markPhrase(sentence, name)} />
+          <MatchedText
+            variant="body"
+            spans={markPhrase(sentence, name ?? null)}
+          />
           {isBusy && (
             <AppText variant="label" color="warning">
               {t("routes.roadType.busy")}

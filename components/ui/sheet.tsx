@@ -26,6 +26,7 @@ import { createStylesHook } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";
 import { AppTheme } from "./app-theme";
+import { DoubleTapGuard } from "./double-tap-guard";
 import { IconButton } from "./icon-button";
 
 const ENTRY_OFFSET = 120;
@@ -117,6 +118,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
           {children}
         </ScrollView>
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

@@ -10,8 +10,9 @@ interface ManeuverText {
   sentence: string;
 }
 
+// "Bridge" is not listed, because the path on a road bridge has the name of its roadway.
 const PATH_NAME_PATTERN =
-  /(cycleway|bikeway|greenway|walkway|pathway|path|bridge|trail|track|walk|steps|stairs)( ramp| link)?$/i;
+  /(cycleway|bikeway|greenway|walkway|pathway|path|trail|track|walk|steps|stairs)( ramp| link)?$/i;
 
 function describeAction({
   kind,

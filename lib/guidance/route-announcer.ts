@@ -61,7 +61,9 @@ export class RouteAnnouncer {
   ): string | null {
     if (progress.status === "arrived")
       return i18n.t("guidance.speech.arrived", {
-        destination: this.route.destinationName,
+        destination:
+          this.route.destinationName ??
+          i18n.t("guidance.unnamedDestination.phrase"),
       });
     if (progress.status === "off-route")
       return i18n.t("guidance.speech.offRoute");

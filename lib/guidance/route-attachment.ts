@@ -7,7 +7,8 @@ import { getDevicePath } from "@/lib/storage/storage-paths";
 
 export interface AttachedRoute {
   option: RouteOption;
-  destinationName: string;
+  /** Absent for a pin or the rider's position. */
+  destinationName?: string;
 }
 
 interface RouteAttachmentState {

@@ -6,7 +6,7 @@ import {
   BLANK_ENDPOINT,
   CURRENT_LOCATION,
   type EndpointName,
-  getEndpointText,
+  getEndpointPlace,
   type Trip,
 } from "./trip";
 
@@ -57,6 +57,10 @@ export function selectOptions({
   return search?.status === "found" ? search.options : NO_OPTIONS;
 }
 
-export function selectDestinationName({ trip }: PlannerState): string {
-  return getEndpointText(trip.destination);
+/** Returns undefined for a pin or the current location, whose labels do not name a place. */
+export function selectDestinationName({
+  trip,
+}: PlannerState): string | undefined {
+  const place = getEndpointPlace(trip.destination);
+  return place?.kind === "pin" ? undefined : place?.name;
 }

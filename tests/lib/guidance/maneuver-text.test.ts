@@ -22,6 +22,10 @@ test.each([
     { road_type: "cycleway", street_name: "Kent Street Cycleway" },
     "Turn left onto Kent Street Cycleway",
   ],
+  [
+    { road_type: "cycleway", street_name: "Gladesville Bridge" },
+    "Turn left onto the path along Gladesville Bridge",
+  ],
   [{}, "Turn left onto O'Connell Street"],
   [{ kind: "depart" }, "Start riding on O'Connell Street"],
   [

@@ -43,14 +43,17 @@ test("the ride takes the route's id and destination", async () => {
   });
 });
 
-test("a destination that is too long for a title is left out of it", async () => {
-  const phone = await createRecordingPhone();
-  await phone.core.routeAttachment.attachRoute({
-    ...ROUTE,
-    destinationName: "W".repeat(60),
-  });
-  expect((await finishRide(phone)).title).toMatch(/^\w+ ride$/);
-});
+test.each([
+  ["too long", "W".repeat(60)],
+  ["absent", undefined],
+])(
+  "a destination name that is %s is left out of the title",
+  async (_, destinationName) => {
+    const phone = await createRecordingPhone();
+    await phone.core.routeAttachment.attachRoute({ ...ROUTE, destinationName });
+    expect((await finishRide(phone)).title).toMatch(/^\w+ ride$/);
+  },
+);
 
 test("saving the ride detaches its route", async () => {
   const phone = await createGuidedPhone(ONE_TURN_PATH);

@@ -4,6 +4,7 @@ import {
   CORNER,
   createFixesAlong,
   createGuidedPhone,
+  createOptionAlong,
   DESTINATION,
   ONE_TURN_PATH,
   playPath,
@@ -29,6 +30,18 @@ test("speaks the departure, each turn and the arrival once", async () => {
     "In 200 metres, arrive at Redleaf Beach",
     "You’ve arrived at Redleaf Beach. Finish your ride when you’ve stopped.",
   ]);
+});
+
+test("speaks the arrival at a destination with no name", async () => {
+  const phone = await createGuidedPhone(ONE_TURN_PATH);
+  const option = createOptionAlong(ONE_TURN_PATH);
+  await phone.core.routeAttachment.attachRoute({ option });
+
+  await playPath(phone, ...ONE_TURN_PATH);
+
+  expect(phone.services.speech.spokenTexts.at(-1)).toMatch(
+    /^You’ve arrived at your destination\./,
+  );
 });
 
 test("speaks feet to a rider who uses miles", async () => {

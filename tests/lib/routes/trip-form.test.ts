@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 
-import { selectView } from "@/lib/routes/planner-state";
-import { getEndpointText } from "@/lib/routes/trip";
+import { selectDestinationName, selectView } from "@/lib/routes/planner-state";
+import { CURRENT_LOCATION, getEndpointText } from "@/lib/routes/trip";
 import { rideFor } from "@/tests/support/fix-fixtures";
 import { PARRAMATTA, REDFERN_STATION } from "@/tests/support/planner-fixtures";
 import { findRoutesTo, launchPlanner } from "@/tests/support/planner-steps";
@@ -135,4 +135,20 @@ test("finishing a ride closes the results", async () => {
   await core.recorder.finishRide();
 
   expect(getView(planner)).toBe("idle");
+});
+
+test.each([
+  ["a suggestion", "Parramatta", (planner) => planner.choosePlace(PARRAMATTA)],
+  ["a pin", undefined, (planner) => planner.dropPin(PARRAMATTA)],
+  [
+    "the current location",
+    undefined,
+    (planner) => planner.chooseEndpoint(CURRENT_LOCATION),
+  ],
+])("the destination name of %s is %j", async (_, expected, setDestination) => {
+  const { planner } = await launchPlanner();
+
+  setDestination(planner);
+
+  expect(selectDestinationName(planner.store.getState())).toBe(expected);
 });
