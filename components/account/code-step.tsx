@@ -11,6 +11,9 @@ import { formatTimer } from "@/lib/format/durations";
 import { CodeInput } from "./code-input";
 import { FailureNotice } from "./failure-notice";
 
+/** An address has no spaces, so above this font scale it breaks in mid-word. */
+const MAX_EMAIL_SCALE = 1.4;
+
 interface CodeStepProps {
   email: string;
 }
@@ -34,7 +37,11 @@ export function CodeStep({ email }: CodeStepProps): ReactNode {
         <AppText color="muted" align="center">
           {t("account.code.message")}
         </AppText>
-        <AppText weight="bold" align="center">
+        <AppText
+          weight="bold"
+          align="center"
+          maxFontSizeMultiplier={MAX_EMAIL_SCALE}
+        >
           {email}
         </AppText>
       </View>

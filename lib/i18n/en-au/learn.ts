@@ -86,7 +86,8 @@ export const learn = {
     failed: "Not this time",
     correct: "correct",
     score: "{{correctCount}} of {{questionCount}} correct",
-    passedDetails: "You scored {{scorePercent}}% · Pass mark {{passPercent}}%",
+    passedDetails:
+      "You scored {{scorePercent}}% · Pass\u00a0mark\u00a0{{passPercent}}%",
     failedDetails:
       "You scored {{scorePercent}}%. The pass mark is {{passPercent}}%, so you need {{requiredCount}} of {{questionCount}}.",
     missed: "Worth another look",
