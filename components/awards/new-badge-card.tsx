@@ -74,5 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.goldTint,
   },
   artworks: { flexDirection: "row" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: SPACING.xxs },
+  // With `flexShrink` too, Yoga would ignore the basis and never wrap the text below the artwork.
+  text: { flexGrow: 1, flexBasis: 150, gap: SPACING.xxs },
 }));
