@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+  // Yoga ignores the basis of the only flexible child if it can also shrink.
+  message: { flexGrow: 1, flexBasis: "50%" },
 });
