@@ -14,13 +14,13 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
+import { useProfile } from "@/hooks/account/use-profile";
+import { useProfileEditor } from "@/hooks/account/use-profile-editor";
+import { useRider } from "@/hooks/account/use-rider";
+import { useWeightForm } from "@/hooks/account/use-weight-form";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useKeyboardScroll } from "@/hooks/use-keyboard-scroll";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useProfile } from "@/hooks/use-profile";
-import { useProfileEditor } from "@/hooks/use-profile-editor";
-import { useRider } from "@/hooks/use-rider";
-import { useWeightForm } from "@/hooks/use-weight-form";
 
 export default function FirstRideScreen(): ReactNode {
   const { t } = useTranslation();

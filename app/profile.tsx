@@ -11,8 +11,8 @@ import { RidingSettings } from "@/components/profile/riding-settings";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollBody } from "@/components/ui/scroll-body";
+import { useRider } from "@/hooks/account/use-rider";
 import { useGoBack } from "@/hooks/use-go-back";
-import { useRider } from "@/hooks/use-rider";
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();

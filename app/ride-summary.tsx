@@ -14,9 +14,9 @@ import { RideImpact } from "@/components/rides/ride-impact";
 import { RideTitleField } from "@/components/rides/ride-title-field";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
-import { useRideBadgePreview } from "@/hooks/use-badges";
-import { useDraftActions } from "@/hooks/use-draft-actions";
-import { useRideDraft } from "@/hooks/use-ride-draft";
+import { useRideBadgePreview } from "@/hooks/awards/use-badges";
+import { useDraftActions } from "@/hooks/record/use-draft-actions";
+import { useRideDraft } from "@/hooks/record/use-ride-draft";
 import type { RideDraft } from "@/lib/recording/ride-draft";
 import { isLongEnoughToSave } from "@/lib/rides/ride-metrics";
 

@@ -5,10 +5,10 @@ import { CodeStep } from "@/components/account/code-step";
 import { EmailStep } from "@/components/account/email-step";
 import { GuestOption } from "@/components/account/guest-option";
 import { SignInLayout } from "@/components/account/sign-in-layout";
-import { useCloseAfterSignIn } from "@/hooks/use-close-after-sign-in";
+import { useCloseAfterSignIn } from "@/hooks/account/use-close-after-sign-in";
+import { useRider } from "@/hooks/account/use-rider";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
-import { useRider } from "@/hooks/use-rider";
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();

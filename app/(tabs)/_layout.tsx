@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { RecoveryPrompt } from "@/components/record/recovery-prompt";
 import { TabBarWithRide } from "@/components/record/tab-bar-with-ride";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useSummaryRedirect } from "@/hooks/use-summary-redirect";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
+import { useSummaryRedirect } from "@/hooks/record/use-summary-redirect";
 
 export default function TabsLayout(): ReactNode {
   const openRecord = useOpenRecord();

@@ -6,8 +6,8 @@ import { FirstPullState } from "@/components/download/first-pull-state";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
-import { useRider } from "@/hooks/use-rider";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useRider } from "@/hooks/account/use-rider";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
 
 export default function AwardsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { GuestState } from "@/components/history/guest-state";
 import { RideList } from "@/components/history/ride-list";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
-import { useRider } from "@/hooks/use-rider";
+import { useRider } from "@/hooks/account/use-rider";
 
 export default function HistoryScreen(): ReactNode {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import {
 } from "@/components/routes/shortcut-editor";
 import { TripBar } from "@/components/routes/trip-bar";
 import { FindRoutesButton, TripForm } from "@/components/routes/trip-form";
+import { usePlanner } from "@/hooks/routes/use-planner";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
-import { usePlanner } from "@/hooks/use-planner";
 import { selectView } from "@/lib/routes/planner-state";
 
 /** Every view returns a `PlannerLayout`, so its map stays mounted between them. */

@@ -5,7 +5,7 @@ import { ContentPlaceholder } from "@/components/download/content-placeholder";
 import { TopicList } from "@/components/learn/topic-list";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
-import { useCourse } from "@/hooks/use-course";
+import { useCourse } from "@/hooks/learn/use-course";
 
 export default function LearnScreen(): ReactNode {
   const { t } = useTranslation();

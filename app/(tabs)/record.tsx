@@ -5,10 +5,10 @@ import { PermissionView } from "@/components/record/permission-views";
 import { RideView } from "@/components/record/ride-view";
 import { TabHeader } from "@/components/shell/tab-header";
 import { Screen } from "@/components/ui/screen";
-import { useKeepScreenAwake } from "@/hooks/use-keep-screen-awake";
+import { useKeepScreenAwake } from "@/hooks/record/use-keep-screen-awake";
+import { useRecordGate } from "@/hooks/record/use-record-gate";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 import { useWatchedLocation } from "@/hooks/use-location";
-import { useRecordGate } from "@/hooks/use-record-gate";
-import { useIsRiding } from "@/hooks/use-ride-status";
 
 export default function RecordScreen(): ReactNode {
   const isSignedIn = useRecordGate();

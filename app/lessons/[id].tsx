@@ -6,8 +6,8 @@ import { LessonFlow } from "@/components/learn/lesson-flow";
 import { LessonHeader } from "@/components/learn/lesson-header";
 import { MissingLesson } from "@/components/learn/missing-lesson";
 import { Screen } from "@/components/ui/screen";
-import { useDeferCelebration } from "@/hooks/use-defer-celebration";
-import { useLessonSnapshot } from "@/hooks/use-lesson-snapshot";
+import { useDeferCelebration } from "@/hooks/awards/use-defer-celebration";
+import { useLessonSnapshot } from "@/hooks/learn/use-lesson-snapshot";
 
 export default function LessonScreen(): ReactNode {
   const { t } = useTranslation();

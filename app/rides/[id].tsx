@@ -5,8 +5,8 @@ import { DeleteSheet } from "@/components/ride-detail/delete-sheet";
 import { RideDetail } from "@/components/ride-detail/ride-detail";
 import { UnknownRide } from "@/components/ride-detail/unknown-ride";
 import { Screen } from "@/components/ui/screen";
-import { useRideDeletion } from "@/hooks/use-ride-deletion";
-import { useRideSummary } from "@/hooks/use-rides";
+import { useRideDeletion } from "@/hooks/history/use-ride-deletion";
+import { useRideSummary } from "@/hooks/history/use-rides";
 
 export default function RideDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { useEmailCode } from "@/hooks/use-email-code";
+import { useEmailCode } from "@/hooks/account/use-email-code";
 import { EMAIL_CODE_LENGTH } from "@/lib/account/sign-in-input";
 import { formatTimer } from "@/lib/format/durations";
 

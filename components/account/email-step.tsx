@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
+import { useEmailForm } from "@/hooks/account/use-email-form";
+import { usePlatformSignIn } from "@/hooks/account/use-platform-sign-in";
+import { useHasUnsavedRide } from "@/hooks/record/use-has-unsaved-ride";
 import { useAccountAction } from "@/hooks/use-account-action";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useEmailForm } from "@/hooks/use-email-form";
-import { useHasUnsavedRide } from "@/hooks/use-has-unsaved-ride";
-import { usePlatformSignIn } from "@/hooks/use-platform-sign-in";
 import { isConnectionFailure } from "@/lib/account/account-failure";
 import { normalizeEmail } from "@/lib/account/sign-in-input";
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { SIZE } from "@/constants/theme";
-import { useIsSessionExpired } from "@/hooks/use-rider";
+import { useIsSessionExpired } from "@/hooks/account/use-rider";
 
 interface GuestOptionProps {
   onPress: () => void;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/notice";
-import { useIsSessionExpired } from "@/hooks/use-rider";
+import { useIsSessionExpired } from "@/hooks/account/use-rider";
 
 /** Renders nothing unless the rider must sign in again to sync. */
 export function SessionExpiredNotice(): ReactNode {

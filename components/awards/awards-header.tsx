@@ -9,8 +9,8 @@ import { OverlayTheme } from "@/components/ui/app-theme";
 import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SIZE, SPACING } from "@/constants/theme";
-import { useBadgeDefinitions } from "@/hooks/use-badges";
-import { useRider } from "@/hooks/use-rider";
+import { useRider } from "@/hooks/account/use-rider";
+import { useBadgeDefinitions } from "@/hooks/awards/use-badges";
 import type { Badge } from "@/lib/api/types";
 import type {
   BadgeCollection,

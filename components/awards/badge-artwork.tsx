@@ -5,8 +5,8 @@ import Svg, { Text as SvgText } from "react-native-svg";
 import { ServerImage } from "@/components/ui/server-image";
 import { SvgDocument } from "@/components/ui/svg-document";
 import { FONT_FAMILIES } from "@/constants/typography";
-import { useCachedImage } from "@/hooks/use-cached-image";
-import { useCourse } from "@/hooks/use-course";
+import { useCachedImage } from "@/hooks/content/use-cached-image";
+import { useCourse } from "@/hooks/learn/use-course";
 import { useTheme } from "@/hooks/use-theme";
 import type { Badge } from "@/lib/api/types";
 import {

@@ -2,7 +2,10 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { ContentPlaceholder } from "@/components/download/content-placeholder";
-import { useBadgeCollection, useBadgeDefinitions } from "@/hooks/use-badges";
+import {
+  useBadgeCollection,
+  useBadgeDefinitions,
+} from "@/hooks/awards/use-badges";
 
 import { BadgeGrid } from "./badge-grid";
 import { BadgeSheet } from "./badge-sheet";

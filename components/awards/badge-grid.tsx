@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/app-text";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
-import { useContentRefresh } from "@/hooks/use-content-refresh";
+import { useContentRefresh } from "@/hooks/content/use-content-refresh";
 import type {
   BadgeCollection,
   BadgeEntry,

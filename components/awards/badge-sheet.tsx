@@ -8,9 +8,9 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useBadgeInputs } from "@/hooks/use-badges";
+import { useBadgeInputs } from "@/hooks/awards/use-badges";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
 import { useIsCompact } from "@/hooks/use-is-compact";
-import { useOpenRecord } from "@/hooks/use-open-record";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Badge } from "@/lib/api/types";
 import {

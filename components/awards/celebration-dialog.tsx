@@ -11,7 +11,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useAnnounceBadges } from "@/hooks/use-celebration";
+import { useAnnounceBadges } from "@/hooks/awards/use-celebration";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Badge } from "@/lib/api/types";

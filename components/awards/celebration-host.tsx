@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppCore } from "@/hooks/use-app-core";
 import {
   useCanCelebrate,
   useUncelebratedBadges,
-} from "@/hooks/use-celebration";
+} from "@/hooks/awards/use-celebration";
+import { useAppCore } from "@/hooks/use-app-core";
 
 import { CelebrationDialog } from "./celebration-dialog";
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useLayoutEffect } from "react";
 
-import { useAppCore } from "@/hooks/use-app-core";
 import {
   useAnnounceBadges,
   useUncelebratedBadges,
-} from "@/hooks/use-celebration";
-import { useDeferCelebration } from "@/hooks/use-defer-celebration";
+} from "@/hooks/awards/use-celebration";
+import { useDeferCelebration } from "@/hooks/awards/use-defer-celebration";
+import { useAppCore } from "@/hooks/use-app-core";
 import type { Badge } from "@/lib/api/types";
 
 import { NewBadgeCard } from "./new-badge-card";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StateMessage } from "@/components/ui/state-message";
-import { useContentRefresh } from "@/hooks/use-content-refresh";
+import { useContentRefresh } from "@/hooks/content/use-content-refresh";
 import type { ContentState } from "@/lib/content/content-store";
 
 import { DownloadState } from "./download-state";

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { StateMessage } from "@/components/ui/state-message";
-import { useIsSessionExpired, useRider } from "@/hooks/use-rider";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useIsSessionExpired, useRider } from "@/hooks/account/use-rider";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
 
 import { DownloadState } from "./download-state";
 

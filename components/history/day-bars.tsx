@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatDistance } from "@/lib/format/measurements";
 import type { WeekDay } from "@/lib/history/weeks";

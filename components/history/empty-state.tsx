@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import emptyHistoryIllustration from "@/assets/illustrations/empty-history.svg";
 import { FirstPullState } from "@/components/download/first-pull-state";
 import { StateMessage } from "@/components/ui/state-message";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
 
 export function EmptyState(): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { TextLink } from "@/components/ui/text-link";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
-import { useProfile, useUnits } from "@/hooks/use-profile";
+import { useProfile, useUnits } from "@/hooks/account/use-profile";
 import { formatDistance, formatShortDistance } from "@/lib/format/measurements";
 import { formatCompactDistance } from "@/lib/history/compact-distance";
 

@@ -7,8 +7,8 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
-import { useUnits } from "@/hooks/use-profile";
-import { useWeeklyGoalForm } from "@/hooks/use-weekly-goal-form";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useWeeklyGoalForm } from "@/hooks/history/use-weekly-goal-form";
 import { GOAL_PRESETS } from "@/lib/history/weekly-goal";
 
 interface GoalSheetProps {

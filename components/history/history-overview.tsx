@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { useRides } from "@/hooks/use-rides";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
+import { useRides } from "@/hooks/history/use-rides";
 import type { Rider } from "@/lib/auth/rider";
 import { calculateRideTotals } from "@/lib/history/ride-totals";
 import { summarizeWeek } from "@/lib/history/weeks";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { formatDistance } from "@/lib/format/measurements";
 import type { RideMonth } from "@/lib/history/months";
 import { calculateRideTotals } from "@/lib/history/ride-totals";

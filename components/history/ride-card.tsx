@@ -8,8 +8,8 @@ import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { type ColorName, SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
-import { useRideTags } from "@/hooks/use-ride-tags";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useRideTags } from "@/hooks/history/use-ride-tags";
 import { formatShortRideStart } from "@/lib/format/dates";
 import { formatDuration } from "@/lib/format/durations";
 import {

@@ -3,8 +3,8 @@ import { type ReactNode, useMemo, useRef } from "react";
 import { SectionList, StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { useHistoryRefresh } from "@/hooks/use-history-refresh";
-import { useRides } from "@/hooks/use-rides";
+import { useHistoryRefresh } from "@/hooks/history/use-history-refresh";
+import { useRides } from "@/hooks/history/use-rides";
 import { useTodayMs } from "@/hooks/use-today";
 import type { Rider } from "@/lib/auth/rider";
 import { groupRidesByMonth, type RideMonth } from "@/lib/history/months";

@@ -5,9 +5,9 @@ import { useStore } from "zustand";
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
 import { RefreshFailureNotice } from "@/components/download/refresh-failure-notice";
 import { Notice } from "@/components/ui/notice";
-import { useBackup } from "@/hooks/use-backup";
-import { useIsSessionExpired } from "@/hooks/use-rider";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useBackup } from "@/hooks/account/use-backup";
+import { useIsSessionExpired } from "@/hooks/account/use-rider";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
 import type { Rider } from "@/lib/auth/rider";
 import { listEntries, type SyncQueueState } from "@/lib/sync/sync-queue";
 

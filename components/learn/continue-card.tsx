@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { SPACING } from "@/constants/theme";
-import { useLessonProgress } from "@/hooks/use-lesson-progress";
+import { useLessonProgress } from "@/hooks/learn/use-lesson-progress";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Lesson } from "@/lib/api/types";
 

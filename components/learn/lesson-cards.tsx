@@ -6,8 +6,8 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { ActionBar } from "@/components/ui/action-bar";
 import { ButtonRow } from "@/components/ui/button-row";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
+import { usePager } from "@/hooks/learn/use-pager";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePager } from "@/hooks/use-pager";
 import type { Lesson } from "@/lib/api/types";
 
 import { CardContent } from "./card-content";

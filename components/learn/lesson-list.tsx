@@ -7,7 +7,7 @@ import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZE, SPACING } from "@/constants/theme";
-import { useLessonProgress } from "@/hooks/use-lesson-progress";
+import { useLessonProgress } from "@/hooks/learn/use-lesson-progress";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Lesson } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/durations";

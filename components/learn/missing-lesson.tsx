@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { DownloadState } from "@/components/download/download-state";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StateMessage } from "@/components/ui/state-message";
+import { useCourse } from "@/hooks/learn/use-course";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useCourse } from "@/hooks/use-course";
 
 /** A lesson that is not cached may be new, so it counts as unknown only after a successful refresh. */
 export function MissingLesson(): ReactNode {

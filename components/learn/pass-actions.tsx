@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { useCourse } from "@/hooks/use-course";
+import { useCourse } from "@/hooks/learn/use-course";
+import { useLessonProgress } from "@/hooks/learn/use-lesson-progress";
+import type { PassStatus } from "@/hooks/learn/use-save-pass";
 import { useGoBack } from "@/hooks/use-go-back";
-import { useLessonProgress } from "@/hooks/use-lesson-progress";
-import type { PassStatus } from "@/hooks/use-save-pass";
 import type { Lesson } from "@/lib/api/types";
 import { findLessonAfter } from "@/lib/learning/next-lesson";
 

@@ -7,8 +7,8 @@ import { Divider } from "@/components/ui/divider";
 import { SectionHeader } from "@/components/ui/section-header";
 import { TextLink } from "@/components/ui/text-link";
 import { SPACING } from "@/constants/theme";
-import { useCourse } from "@/hooks/use-course";
-import { useLessonProgress } from "@/hooks/use-lesson-progress";
+import { useCourse } from "@/hooks/learn/use-course";
+import { useLessonProgress } from "@/hooks/learn/use-lesson-progress";
 import type { RouteFeature } from "@/lib/api/types";
 import { selectRouteLessons } from "@/lib/learning/route-lessons";
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { SPACING } from "@/constants/theme";
-import { useHasUnsavedRide } from "@/hooks/use-has-unsaved-ride";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useRider } from "@/hooks/use-rider";
+import { useRider } from "@/hooks/account/use-rider";
+import { useHasUnsavedRide } from "@/hooks/record/use-has-unsaved-ride";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
 
 import { DeleteAccountSheet } from "./delete-account-sheet";
 import { SignOutSheet } from "./sign-out-sheet";

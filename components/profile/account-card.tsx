@@ -11,7 +11,7 @@ import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { TextLink } from "@/components/ui/text-link";
 import { type ColorName, RADIUS, SIZE, SPACING } from "@/constants/theme";
-import { useBackup } from "@/hooks/use-backup";
+import { useBackup } from "@/hooks/account/use-backup";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { Rider } from "@/lib/auth/rider";
 import type { BackupState } from "@/lib/profile/backup-state";

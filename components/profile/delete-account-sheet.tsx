@@ -7,13 +7,13 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Sheet } from "@/components/ui/sheet";
+import { useIsSessionExpired, useRider } from "@/hooks/account/use-rider";
 import {
   type AccountAction,
   useAccountAction,
 } from "@/hooks/use-account-action";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { useIsSessionExpired, useRider } from "@/hooks/use-rider";
 
 import { Acknowledgement } from "./acknowledgement";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { FailureNotice } from "@/components/account/failure-notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useUnits } from "@/hooks/use-profile";
-import { useProfileEditor } from "@/hooks/use-profile-editor";
-import { useRider } from "@/hooks/use-rider";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useProfileEditor } from "@/hooks/account/use-profile-editor";
+import { useRider } from "@/hooks/account/use-rider";
 import { useSetting } from "@/hooks/use-setting";
 import type { Units } from "@/lib/format/measurements";
 import type { Appearance } from "@/lib/settings/settings-store";

@@ -5,9 +5,9 @@ import { FailureNotice } from "@/components/account/failure-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
-import { useProfile } from "@/hooks/use-profile";
-import { useProfileEditor } from "@/hooks/use-profile-editor";
-import { useWeightForm } from "@/hooks/use-weight-form";
+import { useProfile } from "@/hooks/account/use-profile";
+import { useProfileEditor } from "@/hooks/account/use-profile-editor";
+import { useWeightForm } from "@/hooks/account/use-weight-form";
 
 import { AbilityPicker } from "./ability-picker";
 import { SettingsGroup } from "./settings-group";

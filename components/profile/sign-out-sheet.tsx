@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { FailureNotice } from "@/components/account/failure-notice";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Notice } from "@/components/ui/notice";
+import { useUnsentRideCount } from "@/hooks/account/use-sync-status";
 import { useAccountAction } from "@/hooks/use-account-action";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useUnsentRideCount } from "@/hooks/use-sync-status";
 
 interface SignOutSheetProps {
   onCancel: () => void;

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useRecorder } from "@/hooks/record/use-recorder";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useRecorder } from "@/hooks/use-recorder";
 import {
   isLongEnoughToSave,
   MIN_RIDE_METERS,

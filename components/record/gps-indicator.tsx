@@ -6,10 +6,10 @@ import { MapPanel } from "@/components/map/map-panel";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { type ColorName, SIZE, SPACING } from "@/constants/theme";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useRecorder } from "@/hooks/record/use-recorder";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 import { useWatchedLocation } from "@/hooks/use-location";
-import { useUnits } from "@/hooks/use-profile";
-import { useRecorder } from "@/hooks/use-recorder";
-import { useIsRiding } from "@/hooks/use-ride-status";
 import { formatShortDistance } from "@/lib/format/measurements";
 import type { GpsSignal } from "@/lib/location/location-fix";
 

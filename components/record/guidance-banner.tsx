@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/app-text";
+import { useLiveGuidance } from "@/hooks/record/use-live-ride";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { useLiveGuidance } from "@/hooks/use-live-ride";
 
 import { BannerPanel, type BannerPanelProps } from "./banner-panel";
 import { TurnBanner } from "./turn-banner";

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MetricRow } from "@/components/ui/metric-row";
-import { useLiveRecorder } from "@/hooks/use-live-ride";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useLiveRecorder } from "@/hooks/record/use-live-ride";
 import { formatTimer } from "@/lib/format/durations";
 import { formatDistance, formatSpeed } from "@/lib/format/measurements";
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { StatusBarScrim } from "@/components/map/status-bar-scrim";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
-import { useMapFollowing } from "@/hooks/use-map-following";
-import { useIsRiding } from "@/hooks/use-ride-status";
+import { useMapFollowing } from "@/hooks/record/use-map-following";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 
 import { MapControls } from "./map-controls";
 import { RideMap } from "./ride-map";

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MapButton } from "@/components/map/map-button";
-import { useGuidance } from "@/hooks/use-guidance";
-import { useIsRiding } from "@/hooks/use-ride-status";
+import { useGuidance } from "@/hooks/record/use-guidance";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 import { useSetting } from "@/hooks/use-setting";
 
 interface MapControlsProps {

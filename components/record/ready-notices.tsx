@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MapPanel } from "@/components/map/map-panel";
+import { useRecorder } from "@/hooks/record/use-recorder";
 import { useAppCore } from "@/hooks/use-app-core";
 import {
   useLocationPermission,
   useWatchedLocation,
 } from "@/hooks/use-location";
-import { useRecorder } from "@/hooks/use-recorder";
 import { useSetting } from "@/hooks/use-setting";
 
 import { DisclosureSheet } from "./location-disclosure";

@@ -9,10 +9,10 @@ import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Sheet } from "@/components/ui/sheet";
 import { SPACING } from "@/constants/theme";
+import { useAttachedRoute } from "@/hooks/record/use-attached-route";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
+import { useRecorder } from "@/hooks/record/use-recorder";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useAttachedRoute } from "@/hooks/use-attached-route";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useRecorder } from "@/hooks/use-recorder";
 
 import { LiveMetrics } from "./live-metrics";
 import { RouteRow } from "./route-row";

@@ -7,11 +7,14 @@ import { OverlayTheme } from "@/components/ui/app-theme";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
-import { useLiveRecorder } from "@/hooks/use-live-ride";
-import { useOpenRecord } from "@/hooks/use-open-record";
-import { useUnits } from "@/hooks/use-profile";
-import { useRecorder } from "@/hooks/use-recorder";
-import { useLocationWarning, useRidePhase } from "@/hooks/use-ride-status";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useLiveRecorder } from "@/hooks/record/use-live-ride";
+import { useOpenRecord } from "@/hooks/record/use-open-record";
+import { useRecorder } from "@/hooks/record/use-recorder";
+import {
+  useLocationWarning,
+  useRidePhase,
+} from "@/hooks/record/use-ride-status";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTimer } from "@/lib/format/durations";
 import { formatDistance } from "@/lib/format/measurements";

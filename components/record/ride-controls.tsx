@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { IconButton } from "@/components/ui/icon-button";
 import { SIZE, SPACING } from "@/constants/theme";
+import { useRidePhase } from "@/hooks/record/use-ride-status";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useRidePhase } from "@/hooks/use-ride-status";
 import { useServices } from "@/hooks/use-services";
 
 interface RideControlsProps {

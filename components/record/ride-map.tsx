@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from "react";
 
 import { AppMap } from "@/components/map/app-map";
-import { useLiveRecorder } from "@/hooks/use-live-ride";
+import { useLiveRecorder } from "@/hooks/record/use-live-ride";
+import { useRideLines, useRouteLine } from "@/hooks/record/use-ride-lines";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 import { useWatchedLocation } from "@/hooks/use-location";
-import { useRideLines, useRouteLine } from "@/hooks/use-ride-lines";
-import { useIsRiding } from "@/hooks/use-ride-status";
 import { useSetting } from "@/hooks/use-setting";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { fitCameraToPoints } from "@/lib/map/cameras";

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
 import { Divider } from "@/components/ui/divider";
+import { useAttachedRoute } from "@/hooks/record/use-attached-route";
+import { useRecorder } from "@/hooks/record/use-recorder";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
+import { useTouchLock } from "@/hooks/record/use-touch-lock";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useAttachedRoute } from "@/hooks/use-attached-route";
 import { useIsCompact } from "@/hooks/use-is-compact";
-import { useRecorder } from "@/hooks/use-recorder";
-import { useIsRiding } from "@/hooks/use-ride-status";
-import { useTouchLock } from "@/hooks/use-touch-lock";
 
 import { Dashboard } from "./dashboard";
 import { FinishSheet } from "./finish-sheet";

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { SIZE, SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { formatDuration } from "@/lib/format/durations";
 import { formatDistance } from "@/lib/format/measurements";
 import type { AttachedRoute } from "@/lib/guidance/route-attachment";

@@ -7,11 +7,14 @@ import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import { SPACING } from "@/constants/theme";
 import { TYPE_STYLES } from "@/constants/typography";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useLiveGuidance, useLiveRecorder } from "@/hooks/record/use-live-ride";
+import {
+  useLocationWarning,
+  useRidePhase,
+} from "@/hooks/record/use-ride-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useLiveGuidance, useLiveRecorder } from "@/hooks/use-live-ride";
-import { useUnits } from "@/hooks/use-profile";
-import { useLocationWarning, useRidePhase } from "@/hooks/use-ride-status";
 import { formatDuration } from "@/lib/format/durations";
 import { formatShortDistance, formatSpeed } from "@/lib/format/measurements";
 import type { RidePhase } from "@/lib/recording/ride-status";

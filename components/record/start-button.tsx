@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
+import { useRecorder } from "@/hooks/record/use-recorder";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useRecorder } from "@/hooks/use-recorder";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 

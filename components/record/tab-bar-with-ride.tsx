@@ -4,7 +4,7 @@ import { Animated } from "react-native";
 
 import { TabBar } from "@/components/shell/tab-bar";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
-import { useIsRiding } from "@/hooks/use-ride-status";
+import { useIsRiding } from "@/hooks/record/use-ride-status";
 
 import { RideBar } from "./ride-bar";
 

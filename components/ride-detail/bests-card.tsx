@@ -7,8 +7,8 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
-import { useRides } from "@/hooks/use-rides";
+import { useUnits } from "@/hooks/account/use-profile";
+import { useRides } from "@/hooks/history/use-rides";
 import { formatTimer } from "@/lib/format/durations";
 import {
   formatDistance,

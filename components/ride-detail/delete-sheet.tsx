@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { FailureNotice } from "@/components/account/failure-notice";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import type { RideDeletion } from "@/hooks/use-ride-deletion";
+import type { RideDeletion } from "@/hooks/history/use-ride-deletion";
 import type { RideSummary } from "@/lib/rides/ride-types";
 
 interface DeleteSheetProps {

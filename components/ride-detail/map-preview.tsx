@@ -4,7 +4,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { RADIUS } from "@/constants/theme";
-import type { RideTrackState } from "@/hooks/use-ride-track";
+import type { RideTrackState } from "@/hooks/history/use-ride-track";
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 
 import { RideMap } from "./ride-map";

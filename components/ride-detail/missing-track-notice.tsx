@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/notice";
-import { useRider } from "@/hooks/use-rider";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useRider } from "@/hooks/account/use-rider";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
 
 export function MissingTrackNotice(): ReactNode {
   const { t } = useTranslation();

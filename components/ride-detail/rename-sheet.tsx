@@ -5,9 +5,9 @@ import { FailureNotice } from "@/components/account/failure-notice";
 import { RideTitleField } from "@/components/rides/ride-title-field";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Sheet } from "@/components/ui/sheet";
+import { useRider } from "@/hooks/account/use-rider";
+import { useRideTitleForm } from "@/hooks/history/use-ride-title-form";
 import { useAccountAction } from "@/hooks/use-account-action";
-import { useRideTitleForm } from "@/hooks/use-ride-title-form";
-import { useRider } from "@/hooks/use-rider";
 import type { RideSummary } from "@/lib/rides/ride-types";
 
 interface RenameSheetProps {

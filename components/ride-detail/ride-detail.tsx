@@ -8,7 +8,10 @@ import {
 
 import { RideImpact } from "@/components/rides/ride-impact";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
-import { type RideTrackState, useRideTrack } from "@/hooks/use-ride-track";
+import {
+  type RideTrackState,
+  useRideTrack,
+} from "@/hooks/history/use-ride-track";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { RideSummary } from "@/lib/rides/ride-types";
 

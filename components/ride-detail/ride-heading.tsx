@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Tag } from "@/components/ui/tag";
 import { SPACING } from "@/constants/theme";
-import { useRideTags } from "@/hooks/use-ride-tags";
+import { useRideTags } from "@/hooks/history/use-ride-tags";
 import { useTodayMs } from "@/hooks/use-today";
 import { formatRideStart } from "@/lib/format/dates";
 import type { RideSummary } from "@/lib/rides/ride-types";

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { LineChart } from "@/components/ui/line-chart";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import {
   formatDistance,
   formatNumber,

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
 import { TextLink } from "@/components/ui/text-link";
 import { SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { formatSpeed } from "@/lib/format/measurements";
 import type { RideTiming } from "@/lib/history/ride-timing";
 import { calculateSplits } from "@/lib/history/splits";

@@ -7,9 +7,9 @@ import { GuestState } from "@/components/history/guest-state";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StateMessage } from "@/components/ui/state-message";
+import { useRider } from "@/hooks/account/use-rider";
+import { useSyncStatus } from "@/hooks/account/use-sync-status";
 import { useGoBack } from "@/hooks/use-go-back";
-import { useRider } from "@/hooks/use-rider";
-import { useSyncStatus } from "@/hooks/use-sync-status";
 
 /** Shown for a ride that is not on this phone. It may still arrive with a sign-in or the first pull. */
 export function UnknownRide(): ReactNode {

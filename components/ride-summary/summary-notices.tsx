@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
 import { Notice } from "@/components/ui/notice";
+import type { SaveMethod } from "@/hooks/record/use-draft-actions";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { SaveMethod } from "@/hooks/use-draft-actions";
 import {
   MIN_RIDE_METERS,
   MIN_RIDE_MOVING_SECONDS,

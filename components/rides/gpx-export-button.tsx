@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { useGpxExport } from "@/hooks/use-gpx-export";
+import { useGpxExport } from "@/hooks/history/use-gpx-export";
 import type { GpxFile } from "@/lib/gpx/gpx-file";
 
 interface GpxExportButtonProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MetricRow } from "@/components/ui/metric-row";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { formatTimer } from "@/lib/format/durations";
 import { formatDistance, formatSpeed } from "@/lib/format/measurements";
 import type { NewRide } from "@/lib/rides/ride-types";

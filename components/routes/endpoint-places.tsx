@@ -6,10 +6,10 @@ import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/divider";
 import { TextLink } from "@/components/ui/text-link";
 import { SPACING } from "@/constants/theme";
+import { usePlanner } from "@/hooks/routes/use-planner";
+import { useSavedPlaces } from "@/hooks/routes/use-saved-places";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useLocationPermission } from "@/hooks/use-location";
-import { usePlanner } from "@/hooks/use-planner";
-import { useSavedPlaces } from "@/hooks/use-saved-places";
 import { findPermissionFailure } from "@/lib/routes/current-position";
 import {
   createShortcutPlace,

@@ -6,7 +6,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { TextLink } from "@/components/ui/text-link";
 import { SPACING } from "@/constants/theme";
-import { useFailureAction } from "@/hooks/use-failure-action";
+import { useFailureAction } from "@/hooks/routes/use-failure-action";
 import type { SearchFailure } from "@/lib/routes/search-failure";
 
 import { StatusMessage } from "./status-message";

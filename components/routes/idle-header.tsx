@@ -7,8 +7,8 @@ import { TabHeader } from "@/components/shell/tab-header";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { SIZE, SPACING } from "@/constants/theme";
+import { useSavedPlaces } from "@/hooks/routes/use-saved-places";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useSavedPlaces } from "@/hooks/use-saved-places";
 import {
   createShortcutPlace,
   SHORTCUT_NAMES,

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { MapPanel } from "@/components/map/map-panel";
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
-import { usePlanner } from "@/hooks/use-planner";
+import { usePlanner } from "@/hooks/routes/use-planner";
 
 import { SuggestionList } from "./suggestion-list";
 

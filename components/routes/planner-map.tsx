@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { AppMap } from "@/components/map/app-map";
+import { usePlanner } from "@/hooks/routes/use-planner";
+import { useRouteLines } from "@/hooks/routes/use-route-lines";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useWatchedLocation } from "@/hooks/use-location";
-import { usePlanner } from "@/hooks/use-planner";
-import { useRouteLines } from "@/hooks/use-route-lines";
 import { useServices } from "@/hooks/use-services";
 import type { MapPadding } from "@/lib/map/map-view-props";
 import { MARKER_KINDS } from "@/lib/map/markers";

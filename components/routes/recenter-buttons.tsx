@@ -6,9 +6,9 @@ import { useStore } from "zustand";
 import { MapButton } from "@/components/map/map-button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { SPACING } from "@/constants/theme";
+import { usePlanner } from "@/hooks/routes/use-planner";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useLocationPermission } from "@/hooks/use-location";
-import { usePlanner } from "@/hooks/use-planner";
 import { canLocate } from "@/lib/location/location-service";
 
 import { MapChip } from "./map-chip";

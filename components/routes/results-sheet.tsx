@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { useFailureAction } from "@/hooks/routes/use-failure-action";
+import { usePlanner } from "@/hooks/routes/use-planner";
+import { useRouteSelection } from "@/hooks/routes/use-route-selection";
 import { useAppCore } from "@/hooks/use-app-core";
-import { useFailureAction } from "@/hooks/use-failure-action";
-import { usePlanner } from "@/hooks/use-planner";
-import { useRouteSelection } from "@/hooks/use-route-selection";
 import { useTheme } from "@/hooks/use-theme";
 import {
   isRequestFailure,

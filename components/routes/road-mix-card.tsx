@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Tag } from "@/components/ui/tag";
 import { SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { useTheme } from "@/hooks/use-theme";
 import type { RouteOption } from "@/lib/api/types";
 import { formatShortDistance } from "@/lib/format/measurements";

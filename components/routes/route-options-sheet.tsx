@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { useRideButton } from "@/hooks/routes/use-ride-button";
+import { useRouteSelection } from "@/hooks/routes/use-route-selection";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsCompact } from "@/hooks/use-is-compact";
-import { useRideButton } from "@/hooks/use-ride-button";
-import { useRouteSelection } from "@/hooks/use-route-selection";
 import type { RouteOption } from "@/lib/api/types";
 
 import { MapSheet } from "./map-sheet";

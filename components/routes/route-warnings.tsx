@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useUnits } from "@/hooks/use-profile";
+import { useUnits } from "@/hooks/account/use-profile";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { RouteWarning, WarningKind } from "@/lib/api/types";
 import { describeWarning } from "@/lib/routes/route-text";

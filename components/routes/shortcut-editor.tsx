@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { usePlanner } from "@/hooks/routes/use-planner";
+import { useSavedPlaces } from "@/hooks/routes/use-saved-places";
 import { useAppCore } from "@/hooks/use-app-core";
-import { usePlanner } from "@/hooks/use-planner";
-import { useSavedPlaces } from "@/hooks/use-saved-places";
 import { selectCurrentPosition } from "@/lib/routes/current-position";
 import type { ShortcutName } from "@/lib/routes/place";
 import { describeAddress } from "@/lib/routes/route-text";

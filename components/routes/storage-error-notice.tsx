@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/notice";
-import { useSavedPlaces } from "@/hooks/use-saved-places";
+import { useSavedPlaces } from "@/hooks/routes/use-saved-places";
 
 /** Renders nothing unless a change to Home or Work could not be stored. */
 export function StorageErrorNotice(): ReactNode {

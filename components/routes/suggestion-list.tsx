@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
+import { useUnits } from "@/hooks/account/use-profile";
+import { usePlaceSuggestions } from "@/hooks/routes/use-place-suggestions";
 import { useAppCore } from "@/hooks/use-app-core";
-import { usePlaceSuggestions } from "@/hooks/use-place-suggestions";
-import { useUnits } from "@/hooks/use-profile";
 import { useTheme } from "@/hooks/use-theme";
 import { formatShortDistance } from "@/lib/format/measurements";
 import { calculateDistanceMeters } from "@/lib/geo/coordinates";

@@ -8,8 +8,8 @@ import { MapPanel } from "@/components/map/map-panel";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { SPACING } from "@/constants/theme";
+import { usePlanner } from "@/hooks/routes/use-planner";
 import { useAppCore } from "@/hooks/use-app-core";
-import { usePlanner } from "@/hooks/use-planner";
 import { getEndpointText } from "@/lib/routes/trip";
 
 /** The searched trip on one line. A tap reopens the form. */

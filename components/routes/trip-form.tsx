@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { OVERLAY_SHADOW, SPACING } from "@/constants/theme";
+import { usePlanner } from "@/hooks/routes/use-planner";
 import { useAppCore } from "@/hooks/use-app-core";
 import { useIsCompact } from "@/hooks/use-is-compact";
-import { usePlanner } from "@/hooks/use-planner";
 import { type EndpointName, getEndpointText, isBlank } from "@/lib/routes/trip";
 
 import { FieldPanel } from "./field-panel";

@@ -35,6 +35,8 @@ export function Notice({
         styles.notice,
         action && styles.noticeWithAction,
         { backgroundColor: colors[background] },
+        // The neutral tint is close to the page colour.
+        tone === "neutral" && { borderWidth: 1, borderColor: colors.divider },
       ]}
     >
       <Icon name={icon} size={20} color={foreground} />

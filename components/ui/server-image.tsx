@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { useCachedImage } from "@/hooks/use-cached-image";
+import { useCachedImage } from "@/hooks/content/use-cached-image";
 import { createStylesHook } from "@/hooks/use-theme";
 
 import { Icon } from "./icon";

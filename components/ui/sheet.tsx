@@ -21,7 +21,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useDeferCelebration } from "@/hooks/use-defer-celebration";
+import { useDeferCelebration } from "@/hooks/awards/use-defer-celebration";
 import { createStylesHook } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";

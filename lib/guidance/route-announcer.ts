@@ -26,7 +26,7 @@ function describeDistance(meters: number, units: Units): string {
       });
 }
 
-/** Decides what to say about one route, and says each thing once. */
+/** Selects the spoken prompts for one route, and returns each prompt once. */
 export class RouteAnnouncer {
   private earlyPromptManeuver: Maneuver | null = null;
   private turnPromptManeuver: Maneuver | null = null;

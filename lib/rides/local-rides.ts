@@ -44,6 +44,9 @@ function compareNewestFirst(first: RideSummary, second: RideSummary): number {
  */
 export class LocalRides {
   readonly store = createStore<RidesState>(() => ({ summaries: [] }));
+  /** Ahead of `store` during `batchUpdates`. */
+  private summaries = this.store.getState().summaries;
+  private isBatching = false;
   private readonly ridesInMemory = new Map<string, SavedRide>();
   /** The rides whose summary was unreadable at launch. */
   private readonly unreadableIds = new Set<string>();
@@ -66,8 +69,19 @@ export class LocalRides {
         if (ride) summaries.push(summarizeRide(ride));
       }
     }
-    this.store.setState({ summaries: summaries.sort(compareNewestFirst) });
+    this.setSummaries(summaries.sort(compareNewestFirst));
     return { unreadableCount: this.unreadableIds.size };
+  }
+
+  /** Notifies the subscribers of `store` once, when `operation` settles, instead of after each change. */
+  async batchUpdates(operation: () => Promise<void>): Promise<void> {
+    this.isBatching = true;
+    try {
+      await operation();
+    } finally {
+      this.isBatching = false;
+      this.setSummaries(this.summaries);
+    }
   }
 
   /** Returns true also for a ride that is stored but unreadable. */
@@ -78,7 +92,7 @@ export class LocalRides {
   }
 
   getSummary(rideId: string): RideSummary | undefined {
-    return this.store.getState().summaries.find(({ id }) => id === rideId);
+    return this.summaries.find(({ id }) => id === rideId);
   }
 
   async readRide(rideId: string): Promise<SavedRide | null> {
@@ -113,7 +127,7 @@ export class LocalRides {
 
   async removeRide(rideId: string): Promise<void> {
     if (this.getSummary(rideId)) {
-      this.store.setState({ summaries: this.listSummariesExcept(rideId) });
+      this.setSummaries(this.listSummariesExcept(rideId));
     }
     this.ridesInMemory.delete(rideId);
     this.unreadableIds.delete(rideId);
@@ -132,10 +146,16 @@ export class LocalRides {
       (other) => compareNewestFirst(summary, other) < 0,
     );
     summaries.splice(index === -1 ? summaries.length : index, 0, summary);
-    this.store.setState({ summaries });
+    this.setSummaries(summaries);
+  }
+
+  private setSummaries(summaries: readonly RideSummary[]): void {
+    this.summaries = summaries;
+    const hasChanged = summaries !== this.store.getState().summaries;
+    if (hasChanged && !this.isBatching) this.store.setState({ summaries });
   }
 
   private listSummariesExcept(rideId: string): RideSummary[] {
-    return this.store.getState().summaries.filter(({ id }) => id !== rideId);
+    return this.summaries.filter(({ id }) => id !== rideId);
   }
 }

@@ -101,9 +101,15 @@ export class RideStore implements SyncedStore {
   }
 
   async pullPage(): Promise<{ hasMore: boolean }> {
-    const page = await this.context.api.listRides(this.cursor);
-    for (const ride of page.rides) await this.applyServerCopy(ride);
-    for (const rideId of page.deleted_ids) await this.applyDeletion(rideId);
+    const { api, storage } = this.context;
+    const page = await api.listRides(this.cursor);
+    // Without the batch, History would render once for each ride.
+    await storage.withWriteLock(() =>
+      this.localRides.batchUpdates(async () => {
+        for (const ride of page.rides) await this.applyServerCopy(ride);
+        for (const id of page.deleted_ids) await this.removeRideAndEntry(id);
+      }),
+    );
     // The cursor is written last, so that a kill repeats the page.
     if (page.cursor !== this.cursor) await this.writeCursor(page.cursor);
     return { hasMore: page.has_more };
@@ -155,13 +161,14 @@ export class RideStore implements SyncedStore {
   }
 
   private async uploadRide(ride: SavedRide): Promise<void> {
+    const { api, storage } = this.context;
     try {
-      const serverCopy = await this.context.api.upsertRide(ride.id, ride);
-      if (!isSameVersion(serverCopy, ride))
-        await this.applyServerCopy(serverCopy);
+      const serverCopy = await api.upsertRide(ride.id, ride);
+      if (isSameVersion(serverCopy, ride)) return;
+      await storage.withWriteLock(() => this.applyServerCopy(serverCopy));
     } catch (error) {
       if (getErrorCode(error) !== "ride_deleted") throw error;
-      await this.applyDeletion(ride.id);
+      await storage.withWriteLock(() => this.removeRideAndEntry(ride.id));
     }
   }
 
@@ -183,20 +190,17 @@ export class RideStore implements SyncedStore {
   }
 
   /** A queued deletion wins, then the later `updated_at`, then the server. */
-  private applyServerCopy(serverCopy: SavedRide): Promise<void> {
-    const { queue, storage } = this.context;
-    return storage.withWriteLock(async () => {
-      if (this.isDeletionQueued(serverCopy.id)) return;
-      const summary = this.localRides.getSummary(serverCopy.id);
-      if (summary && summary.updated_at > serverCopy.updated_at) {
-        // The rename stays unsent. The file is still written, because this phone may lack it.
-        const { title, updated_at } = summary;
-        await this.localRides.writeRide({ ...serverCopy, title, updated_at });
-      } else {
-        await this.writeServerCopy(serverCopy, summary);
-        await queue.removeEntry({ kind: "ride", id: serverCopy.id });
-      }
-    });
+  private async applyServerCopy(serverCopy: SavedRide): Promise<void> {
+    if (this.isDeletionQueued(serverCopy.id)) return;
+    const summary = this.localRides.getSummary(serverCopy.id);
+    if (summary && summary.updated_at > serverCopy.updated_at) {
+      // The rename stays unsent. The file is still written, because this phone may lack it.
+      const { title, updated_at } = summary;
+      await this.localRides.writeRide({ ...serverCopy, title, updated_at });
+    } else {
+      await this.writeServerCopy(serverCopy, summary);
+      await this.context.queue.removeEntry({ kind: "ride", id: serverCopy.id });
+    }
   }
 
   /** A pull also returns this phone's own uploads, whose tracks are stored already. */
@@ -211,11 +215,6 @@ export class RideStore implements SyncedStore {
     // The summary is still written, because it may have been rebuilt from the file at launch.
     if (hasTrack) await this.localRides.writeSummary(summary);
     else await this.localRides.writeRide(serverCopy);
-  }
-
-  private applyDeletion(rideId: string): Promise<void> {
-    const { storage } = this.context;
-    return storage.withWriteLock(() => this.removeRideAndEntry(rideId));
   }
 
   private async removeRideAndEntry(rideId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { beforeEach, describe, expect, it, jest } from "@jest/globals";
+import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import {
@@ -51,13 +51,13 @@ beforeEach(() => {
 });
 
 describe("selectPlatformSignIn", () => {
-  it("selects Apple on iOS and Google on Android", () => {
+  test("selects Apple on iOS and Google on Android", () => {
     expect(selectPlatformSignIn(WEB_CLIENT_ID).provider).toBe(
       Platform.select({ ios: "apple", android: "google" }),
     );
   });
 
-  it("selects nothing on Android when the client id is empty", () => {
+  test("selects nothing on Android when the client id is empty", () => {
     expect(selectPlatformSignIn("")).toBe(
       Platform.OS === "ios" ? appleSignIn : null,
     );
@@ -65,14 +65,14 @@ describe("selectPlatformSignIn", () => {
 });
 
 describe("Apple", () => {
-  it("returns the identity token", async () => {
+  test("returns the identity token", async () => {
     expect(await appleSignIn.requestCredential()).toMatchObject({
       provider: "apple",
       id_token: "apple-token",
     });
   });
 
-  it("gives Apple the SHA-256 digest of the nonce that it returns", async () => {
+  test("gives Apple the SHA-256 digest of the nonce that it returns", async () => {
     const { nonce } = await appleSignIn.requestCredential();
 
     expect(signInAsync.mock.lastCall[0].nonce).toBe(
@@ -80,14 +80,14 @@ describe("Apple", () => {
     );
   });
 
-  it("uses a new nonce for each request", async () => {
+  test("uses a new nonce for each request", async () => {
     const first = await appleSignIn.requestCredential();
     const second = await appleSignIn.requestCredential();
 
     expect(second.nonce).not.toBe(first.nonce);
   });
 
-  it("returns null when the dialog is cancelled", async () => {
+  test("returns null when the dialog is cancelled", async () => {
     signInAsync.mockRejectedValue(
       Object.assign(new Error(), { code: "ERR_REQUEST_CANCELED" }),
     );
@@ -95,14 +95,14 @@ describe("Apple", () => {
     expect(await appleSignIn.requestCredential()).toBeNull();
   });
 
-  it("rejects when the dialog fails", async () => {
+  test("rejects when the dialog fails", async () => {
     const error = Object.assign(new Error(), { code: "ERR_REQUEST_FAILED" });
     signInAsync.mockRejectedValue(error);
 
     await expect(appleSignIn.requestCredential()).rejects.toBe(error);
   });
 
-  it("uses the white button in the dark scheme", () => {
+  test("uses the white button in the dark scheme", () => {
     render(<appleSignIn.ProviderButton scheme="dark" onPress={jest.fn()} />);
 
     expect(screen.root).toHaveProp(
@@ -111,7 +111,7 @@ describe("Apple", () => {
     );
   });
 
-  it("reports a press of the button", () => {
+  test("reports a press of the button", () => {
     const onPress = jest.fn();
     render(<appleSignIn.ProviderButton scheme="light" onPress={onPress} />);
 
@@ -124,7 +124,7 @@ describe("Apple", () => {
 describe("Google", () => {
   const googleSignIn = createGoogleSignIn(WEB_CLIENT_ID);
 
-  it("returns an id token for the web client", async () => {
+  test("returns an id token for the web client", async () => {
     const credential = await googleSignIn.requestCredential();
 
     expect(GoogleSignin.configure).toHaveBeenCalledWith({
@@ -136,19 +136,19 @@ describe("Google", () => {
     });
   });
 
-  it("returns null when the dialog is cancelled", async () => {
+  test("returns null when the dialog is cancelled", async () => {
     GoogleSignin.signIn.mockResolvedValue({ type: "cancelled", data: null });
 
     expect(await googleSignIn.requestCredential()).toBeNull();
   });
 
-  it("ends Google's session, so that the next sign-in shows the account picker", async () => {
+  test("ends Google's session, so that the next sign-in shows the account picker", async () => {
     await googleSignIn.requestCredential();
 
     expect(GoogleSignin.signOut).toHaveBeenCalledTimes(1);
   });
 
-  it("rejects when Google returns no id token", async () => {
+  test("rejects when Google returns no id token", async () => {
     GoogleSignin.signIn.mockResolvedValue({
       type: "success",
       data: { idToken: null },
@@ -159,7 +159,7 @@ describe("Google", () => {
     );
   });
 
-  it("rejects on a phone with no Play services", async () => {
+  test("rejects on a phone with no Play services", async () => {
     GoogleSignin.hasPlayServices.mockRejectedValueOnce(
       new Error("Play services not available"),
     );

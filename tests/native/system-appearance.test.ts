@@ -1,9 +1,9 @@
-import { expect, it, jest } from "@jest/globals";
+import { expect, jest, test } from "@jest/globals";
 import { Appearance } from "react-native";
 
 import { systemAppearance } from "@/lib/native/system-appearance";
 
-it.each([
+test.each([
   ["dark", "dark"],
   [null, "unspecified"],
 ])("passes scheme=%s to React Native as %s", (scheme, expectedName) => {

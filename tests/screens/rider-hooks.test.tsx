@@ -1,12 +1,15 @@
 import { expect, test } from "@jest/globals";
 import { act, renderHook } from "@testing-library/react-native";
 
+import {
+  useNeedsFirstRideQuestions,
+  useUnits,
+} from "@/hooks/account/use-profile";
+import { useRideSyncState } from "@/hooks/account/use-sync-status";
+import { useEarnedBadges } from "@/hooks/awards/use-earned-badges";
+import { useRides } from "@/hooks/history/use-rides";
+import { useLessonProgress } from "@/hooks/learn/use-lesson-progress";
 import { AppCoreContext } from "@/hooks/use-app-core";
-import { useEarnedBadges } from "@/hooks/use-earned-badges";
-import { useLessonProgress } from "@/hooks/use-lesson-progress";
-import { useNeedsFirstRideQuestions, useUnits } from "@/hooks/use-profile";
-import { useRides } from "@/hooks/use-rides";
-import { useRideSyncState } from "@/hooks/use-sync-status";
 import { createSignedInPhone } from "@/tests/support/fake-phone";
 import { createRideFixture } from "@/tests/support/ride-fixtures";
 

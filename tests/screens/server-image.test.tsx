@@ -1,4 +1,4 @@
-import { expect, it, jest } from "@jest/globals";
+import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { render } from "expo-router/testing-library";
@@ -8,8 +8,7 @@ import { Circle, Text as SvgText } from "react-native-svg";
 import { AppProviders } from "@/components/shell/app-providers";
 import { ServerImage } from "@/components/ui/server-image";
 import { createAppCore } from "@/lib/app-core";
-
-import { createFakeServices } from "../support/create-fake-services";
+import { createFakeServices } from "@/tests/support/create-fake-services";
 
 const IMAGES = {
   "wheel.svg": '<svg viewBox="0 0 300 100"><circle r="40"/></svg>',
@@ -40,13 +39,13 @@ function queryFallback() {
   return screen.queryByText("Fallback", { includeHiddenElements: true });
 }
 
-it("draws an SVG", async () => {
+test("draws an SVG", async () => {
   await renderImage("wheel.svg");
 
   expect(screen.UNSAFE_getByType(Circle).props.r).toBe(40);
 });
 
-it("decodes the character references in an SVG's text", async () => {
+test("decodes the character references in an SVG's text", async () => {
   await renderImage("sign.svg");
 
   expect(screen.UNSAFE_getByType(SvgText).props.children).toEqual([
@@ -54,7 +53,7 @@ it("decodes the character references in an SVG's text", async () => {
   ]);
 });
 
-it("takes the aspect ratio of an SVG", async () => {
+test("takes the aspect ratio of an SVG", async () => {
   await renderImage("wheel.svg");
 
   expect(screen.getByRole("img", { name: "A wheel" })).toHaveStyle({
@@ -62,7 +61,7 @@ it("takes the aspect ratio of an SVG", async () => {
   });
 });
 
-it("takes the aspect ratio of a JPEG once it is decoded", async () => {
+test("takes the aspect ratio of a JPEG once it is decoded", async () => {
   await renderImage("photo.jpg");
 
   fireEvent(screen.UNSAFE_getByType(Image), "load", {
@@ -72,7 +71,7 @@ it("takes the aspect ratio of a JPEG once it is decoded", async () => {
   expect(screen.getByRole("img")).toHaveStyle({ aspectRatio: 0.5 });
 });
 
-it.each(["deleted.svg", "unparsable.svg"])(
+test.each(["deleted.svg", "unparsable.svg"])(
   "draws the fallback for %s",
   async (name) => {
     await renderImage(name);
@@ -81,7 +80,7 @@ it.each(["deleted.svg", "unparsable.svg"])(
   },
 );
 
-it("draws the fallback for an SVG element that throws", async () => {
+test("draws the fallback for an SVG element that throws", async () => {
   const logError = jest.spyOn(console, "error").mockImplementation(() => {});
 
   await renderImage("unrenderable.svg");
@@ -90,7 +89,7 @@ it("draws the fallback for an SVG element that throws", async () => {
   expect(queryFallback()).toBeOnTheScreen();
 });
 
-it("draws the fallback for a JPEG that cannot be decoded", async () => {
+test("draws the fallback for a JPEG that cannot be decoded", async () => {
   await renderImage("photo.jpg");
 
   fireEvent(screen.UNSAFE_getByType(Image), "error");
@@ -98,7 +97,7 @@ it("draws the fallback for a JPEG that cannot be decoded", async () => {
   expect(queryFallback()).toBeOnTheScreen();
 });
 
-it("keeps the alternative text of a missing image", async () => {
+test("keeps the alternative text of a missing image", async () => {
   await renderImage("deleted.svg");
 
   expect(screen.getByRole("img", { name: "A wheel" })).toBeVisible();

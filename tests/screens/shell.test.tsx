@@ -1,16 +1,16 @@
-import { expect, it } from "@jest/globals";
+import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { renderApp } from "../support/render-app";
+import { renderApp } from "@/tests/support/render-app";
 
-it("opens on the Routes tab", async () => {
+test("opens on the Routes tab", async () => {
   await renderApp();
 
   expect(screen.getByRole("tab", { name: "Routes" })).toBeSelected();
 });
 
-it("switches screens when a tab is pressed", async () => {
+test("switches screens when a tab is pressed", async () => {
   await renderApp();
 
   fireEvent.press(screen.getByRole("tab", { name: "Learn" }));
@@ -18,7 +18,7 @@ it("switches screens when a tab is pressed", async () => {
   expect(await screen.findByRole("heading", { name: "Learn" })).toBeVisible();
 });
 
-it("gives VoiceOver a tab's role and position as its value", async () => {
+test("gives VoiceOver a tab's role and position as its value", async () => {
   await renderApp();
 
   const tab = screen.getByRole("tab", { name: "Record" });
@@ -28,7 +28,7 @@ it("gives VoiceOver a tab's role and position as its value", async () => {
   );
 });
 
-it("offers a way back from an unknown link", async () => {
+test("offers a way back from an unknown link", async () => {
   await renderApp({ url: "/no-such-screen" });
 
   fireEvent.press(screen.getByRole("button", { name: "Go to Routes" }));

@@ -86,3 +86,9 @@ export async function playFixesHeadless(phone, fixes) {
   }
   return runtimes;
 }
+
+export async function recordKilometre() {
+  const phone = await createRecordingPhone();
+  await playLeg(phone, 200);
+  return phone;
+}

@@ -1,14 +1,13 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import { createAppCore } from "@/lib/app-core";
-
-import { createFakeServices } from "../../support/create-fake-services";
-import { signIn } from "../../support/sign-in";
+import { createFakeServices } from "@/tests/support/create-fake-services";
+import { signIn } from "@/tests/support/sign-in";
 import {
   findStoredText,
   flushPromises,
   installFakeTimers,
-} from "../../support/sync-steps";
+} from "@/tests/support/sync-steps";
 
 const ROUTE = { option: { id: "route-1" }, destinationName: "Parramatta" };
 
@@ -22,13 +21,13 @@ async function signInWithAttachedRoute() {
   return { services, core };
 }
 
-it("keeps a guest's route after sign-in", async () => {
+test("keeps a guest's route after sign-in", async () => {
   const { core } = await signInWithAttachedRoute();
 
   expect(core.routeAttachment.store.getState().route).toEqual(ROUTE);
 });
 
-it.each(["signOut", "deleteAccount"])(
+test.each(["signOut", "deleteAccount"])(
   "erases the route after %s",
   async (methodName) => {
     const { services, core } = await signInWithAttachedRoute();

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import {
   extractEmailCode,
@@ -7,14 +7,14 @@ import {
 } from "@/lib/account/sign-in-input";
 
 describe("isPlausibleEmail", () => {
-  it.each(["rider@example.com", "o'rider+bike@mail.example.com.au"])(
+  test.each(["rider@example.com", "o'rider+bike@mail.example.com.au"])(
     "accepts %j",
     (email) => {
       expect(isPlausibleEmail(email)).toBe(true);
     },
   );
 
-  it.each([
+  test.each([
     "rider",
     "rider@example",
     "rider@example,com",
@@ -26,7 +26,7 @@ describe("isPlausibleEmail", () => {
 });
 
 describe("extractEmailCode", () => {
-  it.each([
+  test.each([
     ["012", "012"],
     ["123 456", "123456"],
     [" 123-456\n", "123456"],
@@ -36,7 +36,7 @@ describe("extractEmailCode", () => {
     expect(extractEmailCode(text)).toBe(expectedCode);
   });
 
-  it("returns at most six digits for any text", () => {
+  test("returns at most six digits for any text", () => {
     fc.assert(
       fc.property(fc.string(), (text) => {
         expect(extractEmailCode(text)).toMatch(/^\d{0,6}$/);

@@ -1,8 +1,8 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import { formatDuration, formatTimer } from "@/lib/format/durations";
 
-it.each([
+test.each([
   [0, "0:00"],
   [59.9, "0:59"],
   [2400, "40:00"],
@@ -11,7 +11,7 @@ it.each([
   expect(formatTimer(seconds)).toBe(expected);
 });
 
-it.each([
+test.each([
   [10, "1 min"],
   [2640, "44 min"],
   [3590, "1 h"],

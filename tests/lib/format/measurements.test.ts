@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import {
   formatCalories,
@@ -9,7 +9,7 @@ import {
   formatSpeed,
 } from "@/lib/format/measurements";
 
-it.each([
+test.each([
   [12_000, "km", "12.0 km"],
   [12_000, "mi", "7.5 mi"],
   [1_204_400, "km", "1,204 km"],
@@ -17,7 +17,7 @@ it.each([
   expect(formatDistance(meters, units).text).toBe(expected);
 });
 
-it.each([
+test.each([
   [4, "km", "4 m"],
   [183, "km", "180 m"],
   [996, "km", "1.0 km"],
@@ -30,19 +30,19 @@ it.each([
   },
 );
 
-it("formats an elevation just below sea level without a sign", () => {
+test("formats an elevation just below sea level without a sign", () => {
   expect(formatElevation(-0.2, "km").text).toBe("0 m");
 });
 
-it("converts a speed to miles per hour", () => {
+test("converts a speed to miles per hour", () => {
   expect(formatSpeed(18, "mi").text).toBe("11.2 mph");
 });
 
-it("groups the thousands of calories", () => {
+test("groups the thousands of calories", () => {
   expect(formatCalories(12_860).text).toBe("12,860 kcal");
 });
 
-it.each([
+test.each([
   [2040, "2.04 kg"],
   [120_400, "120 kg"],
 ])("formats %d g of CO2 as %s", (grams, expected) => {

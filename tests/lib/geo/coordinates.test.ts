@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import {
   calculateBearingDegrees,
@@ -10,14 +10,14 @@ import {
 const SYDNEY = { lat: -33.8688, lon: 151.2093 };
 const MELBOURNE = { lat: -37.8136, lon: 144.9631 };
 
-it("measures 713 km from Sydney to Melbourne", () => {
+test("measures 713 km from Sydney to Melbourne", () => {
   expect(calculateDistanceMeters(SYDNEY, MELBOURNE) / 1000).toBeCloseTo(
     713.4,
     0,
   );
 });
 
-it("returns a finite distance between antipodal points", () => {
+test("returns a finite distance between antipodal points", () => {
   const property = fc.property(
     fc.double({ min: -90, max: 90, noNaN: true }),
     (lat) => {
@@ -31,7 +31,7 @@ it("returns a finite distance between antipodal points", () => {
   fc.assert(property, { seed: 1 });
 });
 
-it.each([
+test.each([
   [0, 100, 0],
   [100, 0, 90],
   [-100, 0, 270],

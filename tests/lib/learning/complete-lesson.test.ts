@@ -1,16 +1,15 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { completeLesson } from "@/lib/learning/complete-lesson";
-
-import { createSignedInPhone } from "../../support/fake-phone";
-import { fillStorage, installFakeTimers } from "../../support/sync-steps";
+import { createSignedInPhone } from "@/tests/support/fake-phone";
+import { fillStorage, installFakeTimers } from "@/tests/support/sync-steps";
 
 installFakeTimers();
 
 const PASS = { lessonId: "helmets", scorePercent: 80 };
 
 describe("completeLesson", () => {
-  it("counts only the first completion of a lesson", async () => {
+  test("counts only the first completion of a lesson", async () => {
     const { rider } = await createSignedInPhone();
     const usage = { countEvent: vi.fn() };
 
@@ -20,7 +19,7 @@ describe("completeLesson", () => {
     expect(usage.countEvent.mock.calls).toEqual([["lesson_completed"]]);
   });
 
-  it("does not count a pass that could not be stored", async () => {
+  test("does not count a pass that could not be stored", async () => {
     const phone = await createSignedInPhone();
     const usage = { countEvent: vi.fn() };
     fillStorage(phone);

@@ -1,14 +1,13 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { COURSE_SOURCE } from "@/lib/learning/course";
-
 import {
   createCardFixture,
   createLessonFixture,
   createQuestions,
   LESSONS,
   TOPICS,
-} from "../../support/lesson-fixtures";
+} from "@/tests/support/lesson-fixtures";
 
 const [HELMETS, LIGHTS, LANES] = LESSONS;
 const CACHED_COURSE = { topics: TOPICS, lessons: [HELMETS, LIGHTS], cursor: 7 };
@@ -28,7 +27,7 @@ function refreshCourse({ current, changed }) {
 }
 
 describe("refreshing the course", () => {
-  it("keeps the cached copy of an unchanged lesson", async () => {
+  test("keeps the cached copy of an unchanged lesson", async () => {
     const course = await refreshCourse({
       current: [HELMETS, LIGHTS],
       changed: [],
@@ -37,7 +36,7 @@ describe("refreshing the course", () => {
     expect(course.lessons[0]).toBe(HELMETS);
   });
 
-  it("replaces an edited lesson", async () => {
+  test("replaces an edited lesson", async () => {
     const edited = { ...LIGHTS, title: "Night riding" };
 
     const course = await refreshCourse({
@@ -48,7 +47,7 @@ describe("refreshing the course", () => {
     expect(course.lessons).toEqual([HELMETS, edited]);
   });
 
-  it("inserts a new lesson in the server's order", async () => {
+  test("inserts a new lesson in the server's order", async () => {
     const current = [HELMETS, LANES, LIGHTS];
 
     const course = await refreshCourse({ current, changed: [LANES] });
@@ -56,13 +55,13 @@ describe("refreshing the course", () => {
     expect(course).toEqual({ topics: TOPICS, lessons: current, cursor: 9 });
   });
 
-  it("drops an archived lesson", async () => {
+  test("drops an archived lesson", async () => {
     const course = await refreshCourse({ current: [LIGHTS], changed: [] });
 
     expect(course.lessons).toEqual([LIGHTS]);
   });
 
-  it("downloads everything if the cursor skips a lesson that is not cached", async () => {
+  test("downloads everything if the cursor skips a lesson that is not cached", async () => {
     const course = await refreshCourse({
       current: [HELMETS, LANES],
       changed: [],
@@ -73,7 +72,7 @@ describe("refreshing the course", () => {
 });
 
 describe("the course's images", () => {
-  it("include those of topics, cards and questions", () => {
+  test("include those of topics, cards and questions", () => {
     const topic = { ...TOPICS[0], image_url: "/images/topic.svg" };
     const lesson = createLessonFixture("Locks", {
       cards: [createCardFixture("Text", { image_url: "/images/card.png" })],

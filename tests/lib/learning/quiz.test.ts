@@ -1,12 +1,11 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { explainAnswer, gradeQuiz } from "@/lib/learning/quiz";
-
-import { createQuestions } from "../../support/lesson-fixtures";
+import { createQuestions } from "@/tests/support/lesson-fixtures";
 
 describe("gradeQuiz", () => {
-  it.each([
+  test.each([
     { answers: [1, 1, 1, 1, 1], scorePercent: 100, isPassed: true },
     { answers: [1, 1, 0, 1, 1], scorePercent: 80, isPassed: true },
     { answers: [1, 2, 0, 1, 1], scorePercent: 60, isPassed: false },
@@ -20,11 +19,11 @@ describe("gradeQuiz", () => {
     expect(result).toMatchObject(expected);
   });
 
-  it("counts an unanswered question as incorrect", () => {
+  test("counts an unanswered question as incorrect", () => {
     expect(gradeQuiz(createQuestions(5), [1, 1, 1]).isPassed).toBe(false);
   });
 
-  it("lists the missed questions in order", () => {
+  test("lists the missed questions in order", () => {
     const questions = createQuestions(3);
 
     const { missedQuestions } = gradeQuiz(questions, [0, 1, 2]);
@@ -32,7 +31,7 @@ describe("gradeQuiz", () => {
     expect(missedQuestions).toEqual([questions[0], questions[2]]);
   });
 
-  it("passes exactly the scores that the server accepts", () => {
+  test("passes exactly the scores that the server accepts", () => {
     const answerLists = fc.array(fc.nat(1), { minLength: 1, maxLength: 5 });
 
     fc.assert(
@@ -46,7 +45,7 @@ describe("gradeQuiz", () => {
 });
 
 describe("explainAnswer", () => {
-  it("names the correct option if the question has no explanation", () => {
+  test("names the correct option if the question has no explanation", () => {
     const [question] = createQuestions(1, { explanation: null });
 
     expect(explainAnswer(question)).toBe("The answer is: Right");

@@ -1,11 +1,10 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { selectRouteLessons } from "@/lib/learning/route-lessons";
-
 import {
   createLessonFixture,
   createProgress,
-} from "../../support/lesson-fixtures";
+} from "@/tests/support/lesson-fixtures";
 
 const LESSONS = [
   createLessonFixture("Helmets"),
@@ -21,17 +20,17 @@ function selectIds(features, completedIds = []) {
 }
 
 describe("selectRouteLessons", () => {
-  it("selects a lesson once when several features match it", () => {
+  test("selects a lesson once when several features match it", () => {
     expect(selectIds(["busy_road", "bike_lane"])).toEqual(["doors"]);
   });
 
-  it("leads with one lesson for each feature, the most hazardous first", () => {
+  test("leads with one lesson for each feature, the most hazardous first", () => {
     const ids = selectIds(["shared_path", "roundabout"]);
 
     expect(ids).toEqual(["entering", "paths", "exiting"]);
   });
 
-  it("puts completed lessons last", () => {
+  test("puts completed lessons last", () => {
     const ids = selectIds(["bike_lane", "shared_path"], ["doors"]);
 
     expect(ids).toEqual(["paths", "doors"]);

@@ -1,21 +1,20 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildTopicOutline } from "@/lib/learning/topic-outline";
-
 import {
   createCardFixture,
   createLessonFixture,
   createProgress,
   LESSONS,
   TOPICS,
-} from "../../support/lesson-fixtures";
+} from "@/tests/support/lesson-fixtures";
 
 function buildGearOutline(completedIds, lessons = LESSONS) {
   return buildTopicOutline(TOPICS[0], lessons, createProgress(completedIds));
 }
 
 describe("buildTopicOutline", () => {
-  it.each([
+  test.each([
     [[], "2 lessons · 2 min"],
     [["lights", "lanes", "archived"], "1 of 2 done"],
     [["lights", "helmets"], "All 2 lessons done"],
@@ -23,18 +22,18 @@ describe("buildTopicOutline", () => {
     expect(buildGearOutline(completedIds).statusText).toBe(expected);
   });
 
-  it("estimates a longer time for a longer lesson", () => {
+  test("estimates a longer time for a longer lesson", () => {
     const cards = [createCardFixture("word ".repeat(600))];
     const lessons = [createLessonFixture("Locks", { cards })];
 
     expect(buildGearOutline([], lessons).statusText).toBe("1 lesson · 4 min");
   });
 
-  it("does not count an empty topic as complete", () => {
+  test("does not count an empty topic as complete", () => {
     expect(buildGearOutline([], []).progress.isComplete).toBe(false);
   });
 
-  it("is no longer complete once a lesson is added", () => {
+  test("is no longer complete once a lesson is added", () => {
     const lessons = [...LESSONS, createLessonFixture("Locks")];
 
     const { progress } = buildGearOutline(["helmets", "lights"], lessons);

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import { selectBackupState } from "@/lib/profile/backup-state";
 
@@ -12,7 +12,7 @@ const SYNCED_INPUTS = {
   unsentRideCount: 0,
 };
 
-it.each([
+test.each([
   ["synced", {}],
   ["syncing", { isPulling: true }],
   ["syncing", { hasCompletedFirstPull: false }],

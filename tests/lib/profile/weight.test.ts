@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 import { parseWeight } from "@/lib/profile/weight";
 
-it.each([
+test.each([
   ["72", 72],
   ["72.5", 72.5],
   ["72,5", 72.5],
@@ -18,32 +18,32 @@ it.each([
   expect(parseWeight(text)).toEqual({ weightKg });
 });
 
-it("parses blank text as no weight", () => {
+test("parses blank text as no weight", () => {
   expect(parseWeight("  ")).toEqual({ weightKg: null });
 });
 
-it.each(["29.9", "250.1", "0", "-70", "7250"])(
+test.each(["29.9", "250.1", "0", "-70", "7250"])(
   "rejects %j as out of range",
   (text) => {
     expect(parseWeight(text)).toEqual({ error: "outOfRange" });
   },
 );
 
-it.each(["160 lb", "160lbs", "160 Pounds", "11 stone", "11st4"])(
+test.each(["160 lb", "160lbs", "160 Pounds", "11 stone", "11st4"])(
   "rejects %j as not in kilograms",
   (text) => {
     expect(parseWeight(text)).toEqual({ error: "notKilograms" });
   },
 );
 
-it.each(["heavy", "kg", "7 2", "72..5", "1e2", "0x48", "72 g"])(
+test.each(["heavy", "kg", "7 2", "72..5", "1e2", "0x48", "72 g"])(
   "rejects %j as not a number",
   (text) => {
     expect(parseWeight(text)).toEqual({ error: "notNumber" });
   },
 );
 
-it("parses the text of every stored weight back to that weight", () => {
+test("parses the text of every stored weight back to that weight", () => {
   fc.assert(
     fc.property(fc.integer({ min: 300, max: 2500 }), (tenthsOfKg) => {
       const weightKg = tenthsOfKg / 10;

@@ -67,6 +67,19 @@ test("calls a listener once for each pull, after its last page", async () => {
   ]);
 });
 
+test("updates the ride list once for each page that has changes", async () => {
+  const { phone, releaseResponses } = await startFirstPull();
+  const rideCounts = [];
+  phone.rider.rides.store.subscribe(({ summaries }) =>
+    rideCounts.push(summaries.length),
+  );
+
+  releaseResponses();
+  await phone.syncNow();
+
+  expect(rideCounts).toEqual([20, 40, RIDE_COUNT]);
+});
+
 test("reports a failed pull until a retry succeeds", async () => {
   const phone = await createSignedInPhone();
   phone.api.failRequests("GET /rides", { status: 503 }, { count: 1 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { OVERLAY_THEMES, THEMES } from "@/constants/theme";
 
@@ -63,7 +63,7 @@ describe.each([
   ["light overlay", OVERLAY_THEMES.light],
   ["dark overlay", OVERLAY_THEMES.dark],
 ])("%s theme", (_, { colors }) => {
-  it.each(PAIRS)(
+  test.each(PAIRS)(
     "gives %s on %s a contrast of at least 4.5",
     (textName, backgroundName) => {
       expect(

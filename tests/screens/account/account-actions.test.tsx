@@ -1,4 +1,4 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { act, screen } from "expo-router/testing-library";
 
 import {
@@ -7,8 +7,8 @@ import {
   pressControl,
   renderSignedIn,
   setOnline,
-} from "../../support/account-steps";
-import { createRideFixture } from "../../support/ride-fixtures";
+} from "@/tests/support/account-steps";
+import { createRideFixture } from "@/tests/support/ride-fixtures";
 
 const url = "/profile";
 
@@ -18,7 +18,7 @@ describe("sign-out", () => {
     await pressControl("Yes, sign out");
   }
 
-  it("ends the session after a confirmation", async () => {
+  test("ends the session after a confirmation", async () => {
     const { core } = await renderSignedIn({ url });
 
     await signOut();
@@ -26,7 +26,7 @@ describe("sign-out", () => {
     expect(core.session.store.getState().rider).toBeNull();
   });
 
-  it("opens Routes when Profile was opened from Record", async () => {
+  test("opens Routes when Profile was opened from Record", async () => {
     await renderSignedIn({ url: "/record" });
     await pressControl("Profile");
 
@@ -35,7 +35,7 @@ describe("sign-out", () => {
     expect(screen).toHavePathname("/");
   });
 
-  it("warns about unsent rides", async () => {
+  test("warns about unsent rides", async () => {
     const { services, rider } = await renderSignedIn({ url });
     await setOnline(services, false);
     await act(() => rider.rides.saveRide(createRideFixture()));
@@ -54,7 +54,7 @@ describe("account deletion", () => {
     return { ...app, http: app.services.http };
   }
 
-  it("is disabled until the rider acknowledges that it is permanent", async () => {
+  test("is disabled until the rider acknowledges that it is permanent", async () => {
     await renderSignedIn({ url });
 
     await pressControl("Delete account");
@@ -64,7 +64,7 @@ describe("account deletion", () => {
     ).toBeDisabled();
   });
 
-  it("deletes the account after a confirmation", async () => {
+  test("deletes the account after a confirmation", async () => {
     const { http } = await acknowledgeDeletion();
 
     await pressControl("Delete forever");
@@ -73,7 +73,7 @@ describe("account deletion", () => {
     expect(http.hasAccount()).toBe(false);
   });
 
-  it("keeps the account when it is cancelled", async () => {
+  test("keeps the account when it is cancelled", async () => {
     const { http } = await acknowledgeDeletion();
 
     await pressControl("Cancel");
@@ -81,7 +81,7 @@ describe("account deletion", () => {
     expect(http.hasAccount()).toBe(true);
   });
 
-  it("is disabled offline", async () => {
+  test("is disabled offline", async () => {
     const { services } = await acknowledgeDeletion();
 
     await setOnline(services, false);
@@ -91,7 +91,7 @@ describe("account deletion", () => {
     ).toBeDisabled();
   });
 
-  it("keeps the rider signed in when the server fails", async () => {
+  test("keeps the rider signed in when the server fails", async () => {
     const { http, core } = await acknowledgeDeletion();
     http.failRequests("DELETE /me", { status: 503 });
 
@@ -101,7 +101,7 @@ describe("account deletion", () => {
     expect(core.session.store.getState().rider).not.toBeNull();
   });
 
-  it("reports success when only the response was lost", async () => {
+  test("reports success when only the response was lost", async () => {
     const { http } = await acknowledgeDeletion();
     http.failRequests("DELETE /me", "lost-response");
 
@@ -111,7 +111,7 @@ describe("account deletion", () => {
     expect(screen.getByText("Account deleted")).toBeVisible();
   });
 
-  it("cannot be closed during the request", async () => {
+  test("cannot be closed during the request", async () => {
     const { http } = await acknowledgeDeletion();
     http.holdResponses("DELETE /me");
     await pressControl("Delete forever");
@@ -121,7 +121,7 @@ describe("account deletion", () => {
     expect(screen.getByText("Delete your account?")).toBeVisible();
   });
 
-  it("sends a rider whose session has expired to Sign-in", async () => {
+  test("sends a rider whose session has expired to Sign-in", async () => {
     await expireSession(await acknowledgeDeletion());
 
     await pressControl("Sign in");
@@ -130,7 +130,7 @@ describe("account deletion", () => {
   });
 });
 
-it.each(["Sign out", "Delete account"])(
+test.each(["Sign out", "Delete account"])(
   "%j during a ride leads back to the ride",
   async (buttonName) => {
     const { core } = await renderSignedIn({ url });

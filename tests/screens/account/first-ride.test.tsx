@@ -1,4 +1,4 @@
-import { expect, it, jest } from "@jest/globals";
+import { expect, jest, test } from "@jest/globals";
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
@@ -8,10 +8,10 @@ import {
   pressControl,
   renderSignedIn,
   setOnline,
-} from "../../support/account-steps";
-import { renderApp } from "../../support/render-app";
-import { createRideFixture } from "../../support/ride-fixtures";
-import { pressAndroidBack } from "../../support/ride-screen-steps";
+} from "@/tests/support/account-steps";
+import { renderApp } from "@/tests/support/render-app";
+import { createRideFixture } from "@/tests/support/ride-fixtures";
+import { pressAndroidBack } from "@/tests/support/ride-screen-steps";
 
 function renderNewRider() {
   return renderSignedIn({ profile: { ability: null } });
@@ -23,7 +23,7 @@ async function openQuestions() {
   return app;
 }
 
-it("follows a new rider's sign-in on the way to Record", async () => {
+test("follows a new rider's sign-in on the way to Record", async () => {
   await renderApp();
   await pressControl("Record", "tab");
 
@@ -32,13 +32,13 @@ it("follows a new rider's sign-in on the way to Record", async () => {
   expect(screen).toHavePathname("/first-ride");
 });
 
-it("sends a guest who opens its link to Sign-in", async () => {
+test("sends a guest who opens its link to Sign-in", async () => {
   await renderApp({ url: "/first-ride" });
 
   expect(screen).toHavePathname("/sign-in");
 });
 
-it("sends the answers to the server", async () => {
+test("sends the answers to the server", async () => {
   const { services } = await openQuestions();
 
   await pressControl(/Confident/, "radio");
@@ -51,7 +51,7 @@ it("sends the answers to the server", async () => {
   });
 });
 
-it("accepts a blank weight", async () => {
+test("accepts a blank weight", async () => {
   const { services } = await openQuestions();
 
   await pressControl("Let’s ride");
@@ -62,7 +62,7 @@ it("accepts a blank weight", async () => {
   });
 });
 
-it("opens Record when it is answered offline", async () => {
+test("opens Record when it is answered offline", async () => {
   const { services } = await openQuestions();
   await setOnline(services, false);
 
@@ -71,7 +71,7 @@ it("opens Record when it is answered offline", async () => {
   expect(screen).toHavePathname("/record");
 });
 
-it.each(["Skip", "Back"])("stays closed after %j", async (buttonName) => {
+test.each(["Skip", "Back"])("stays closed after %j", async (buttonName) => {
   await openQuestions();
 
   await pressControl(buttonName);
@@ -79,7 +79,7 @@ it.each(["Skip", "Back"])("stays closed after %j", async (buttonName) => {
   expect(screen).toHavePathname("/record");
 });
 
-it("reports answers that cannot be stored", async () => {
+test("reports answers that cannot be stored", async () => {
   const { services } = await openQuestions();
   jest
     .spyOn(services.keyValueStore, "setItem")
@@ -90,7 +90,7 @@ it("reports answers that cannot be stored", async () => {
   expect(screen.getByText("Couldn’t save to this phone")).toBeVisible();
 });
 
-it.each([
+test.each([
   [
     "has chosen an ability",
     ({ rider }) => rider.profile.updateProfile({ ability: "beginner" }),
@@ -110,7 +110,7 @@ it.each([
 });
 
 if (Platform.OS === "android") {
-  it("does not trap the back button", async () => {
+  test("does not trap the back button", async () => {
     await openQuestions();
 
     await pressAndroidBack();

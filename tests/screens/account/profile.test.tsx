@@ -1,18 +1,17 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { act, screen } from "expo-router/testing-library";
 
 import { FakeLocationService } from "@/dev/fakes/fake-location-service";
-
 import {
   advanceTime,
   enterText,
   pressControl,
   renderSignedIn,
   setOnline,
-} from "../../support/account-steps";
-import { createFakeServices } from "../../support/create-fake-services";
-import { renderApp } from "../../support/render-app";
-import { createRideFixture } from "../../support/ride-fixtures";
+} from "@/tests/support/account-steps";
+import { createFakeServices } from "@/tests/support/create-fake-services";
+import { renderApp } from "@/tests/support/render-app";
+import { createRideFixture } from "@/tests/support/ride-fixtures";
 
 const url = "/profile";
 
@@ -28,7 +27,7 @@ describe("weight", () => {
     return services.http.getAccount().profile;
   }
 
-  it.each([
+  test.each([
     ["72,5", 72.5],
     ["72 kg", 72],
     ["", null],
@@ -38,7 +37,7 @@ describe("weight", () => {
     expect(serverProfile.weight_kg).toBe(expectedWeightKg);
   });
 
-  it.each([
+  test.each([
     ["251", "Enter a weight from 30 to 250 kg."],
     ["160 lb", "Enter your weight in kilograms, not pounds or stone."],
     ["heavy", "Enter your weight as a number, such as 72.5."],
@@ -51,7 +50,7 @@ describe("weight", () => {
 });
 
 describe("settings", () => {
-  it("shows an ability that is chosen offline", async () => {
+  test("shows an ability that is chosen offline", async () => {
     const { services } = await renderSignedIn({ url });
     await setOnline(services, false);
 
@@ -63,7 +62,7 @@ describe("settings", () => {
     );
   });
 
-  it("saves a rider's units in their profile", async () => {
+  test("saves a rider's units in their profile", async () => {
     const { services } = await renderSignedIn({ url });
 
     await pressControl("Miles", "radio");
@@ -71,7 +70,7 @@ describe("settings", () => {
     expect(services.http.getAccount().profile.units).toBe("mi");
   });
 
-  it("lets a guest choose units", async () => {
+  test("lets a guest choose units", async () => {
     await renderApp({ url });
 
     await pressControl("Miles", "radio");
@@ -79,7 +78,7 @@ describe("settings", () => {
     expect(screen.getByRole("radio", { name: "Miles" })).toBeChecked();
   });
 
-  it("applies the appearance to the system's views", async () => {
+  test("applies the appearance to the system's views", async () => {
     const { services } = await renderApp({ url });
 
     await pressControl("Dark", "radio");
@@ -87,7 +86,7 @@ describe("settings", () => {
     expect(services.systemAppearance.scheme).toBe("dark");
   });
 
-  it("returns the system's views to the device's appearance", async () => {
+  test("returns the system's views to the device's appearance", async () => {
     const { services } = await renderApp({ url });
     await pressControl("Dark", "radio");
 
@@ -96,7 +95,7 @@ describe("settings", () => {
     expect(services.systemAppearance.scheme).toBeNull();
   });
 
-  it("switches voice directions off", async () => {
+  test("switches voice directions off", async () => {
     const { core } = await renderApp({ url });
 
     await pressControl("Off", "radio");
@@ -111,7 +110,7 @@ describe("recording readiness", () => {
     return renderApp({ url, services: createFakeServices({ location }) });
   }
 
-  it.each([
+  test.each([
     ["denied", "app"],
     ["approximate", "app"],
     ["switched-off", "location"],
@@ -126,7 +125,7 @@ describe("recording readiness", () => {
     },
   );
 
-  it("shows the permission that the system's prompt grants", async () => {
+  test("shows the permission that the system's prompt grants", async () => {
     await renderWithPermission("not-asked");
 
     await pressControl("Allow location");
@@ -134,7 +133,7 @@ describe("recording readiness", () => {
     expect(screen.getByText("Always")).toBeVisible();
   });
 
-  it("requests background location after its disclosure", async () => {
+  test("requests background location after its disclosure", async () => {
     await renderWithPermission("while-using");
 
     await pressControl("Allow always");
@@ -143,7 +142,7 @@ describe("recording readiness", () => {
     expect(screen.getByText("Always")).toBeVisible();
   });
 
-  it("opens the battery settings", async () => {
+  test("opens the battery settings", async () => {
     const { services } = await renderApp({ url });
 
     await pressControl("Battery settings");
@@ -151,7 +150,7 @@ describe("recording readiness", () => {
     expect(services.systemSettings.openedPages).toEqual(["battery"]);
   });
 
-  it("gives no battery advice on a platform with no battery settings", async () => {
+  test("gives no battery advice on a platform with no battery settings", async () => {
     const services = createFakeServices();
     services.systemSettings.openBatterySettings = null;
 
@@ -169,7 +168,7 @@ describe("backup state", () => {
     await advanceTime();
   }
 
-  it.each([
+  test.each([
     [{ status: 503 }, "1 ride isn’t backed up yet"],
     [{ status: 422 }, "1 change couldn’t be backed up"],
   ])("reports an upload that got %j", async (failure, expectedText) => {
@@ -178,7 +177,7 @@ describe("backup state", () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it.each([{ status: 503 }, { status: 422 }])(
+  test.each([{ status: 503 }, { status: 422 }])(
     "retries an upload that got %j",
     async (failure) => {
       await saveRideWithFailure(failure);
@@ -191,7 +190,7 @@ describe("backup state", () => {
 });
 
 describe("about", () => {
-  it.each([
+  test.each([
     ["Privacy", /^Updated \d+ \w+ \d{4}$/],
     ["Data credits", /Open Database Licence/],
   ])("opens %j for a guest who is offline", async (rowName, expectedText) => {
@@ -203,7 +202,7 @@ describe("about", () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it("shows the version", async () => {
+  test("shows the version", async () => {
     await renderApp({
       url,
       services: createFakeServices({ appVersion: "2.3.4" }),

@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import {
@@ -8,9 +8,9 @@ import {
   pressControl,
   setOnline,
   submitEmail,
-} from "../../support/account-steps";
-import { FAKE_EMAIL, FAKE_EMAIL_CODE } from "../../support/fake-api";
-import { renderApp } from "../../support/render-app";
+} from "@/tests/support/account-steps";
+import { FAKE_EMAIL, FAKE_EMAIL_CODE } from "@/tests/support/fake-api";
+import { renderApp } from "@/tests/support/render-app";
 
 const CODE_REQUEST = "POST /auth/email/request";
 const CODE_VERIFICATION = "POST /auth/email/verify";
@@ -32,7 +32,7 @@ async function openCodeStep() {
 }
 
 describe("the address", () => {
-  it("is sent trimmed and in lower case", async () => {
+  test("is sent trimmed and in lower case", async () => {
     const { http } = await openSignIn();
 
     await submitEmail(" Sam@Example.com");
@@ -42,7 +42,7 @@ describe("the address", () => {
     });
   });
 
-  it.each([
+  test.each([
     ["", "Enter your e-mail address."],
     ["sam@example", /isn’t a full e-mail address/],
   ])("%j is refused with no request", async (email, expectedMessage) => {
@@ -54,7 +54,7 @@ describe("the address", () => {
     expect(http.listRequests(CODE_REQUEST)).toEqual([]);
   });
 
-  it("is kept when the rider returns to change it", async () => {
+  test("is kept when the rider returns to change it", async () => {
     await openCodeStep();
 
     await pressControl("Change e-mail");
@@ -66,7 +66,7 @@ describe("the address", () => {
 });
 
 describe("a code request", () => {
-  it("reports that the phone is offline", async () => {
+  test("reports that the phone is offline", async () => {
     const { services } = await openSignIn();
     await setOnline(services, false);
 
@@ -75,7 +75,7 @@ describe("a code request", () => {
     expect(screen.getByText("You're offline")).toBeVisible();
   });
 
-  it.each(["unreachable", "timeout", { status: 503 }])(
+  test.each(["unreachable", "timeout", { status: 503 }])(
     "can be retried after failure=%j",
     async (failure) => {
       const { http } = await openSignIn();
@@ -89,7 +89,7 @@ describe("a code request", () => {
     },
   );
 
-  it("shows the delay of a rate limit, rounded up", async () => {
+  test("shows the delay of a rate limit, rounded up", async () => {
     const { http } = await openSignIn();
     http.failRequests(CODE_REQUEST, RATE_LIMITED);
 
@@ -98,7 +98,7 @@ describe("a code request", () => {
     expect(screen.getByText("Try again in 25 min.")).toBeVisible();
   });
 
-  it("allows an earlier code during a rate limit", async () => {
+  test("allows an earlier code during a rate limit", async () => {
     const { http, session } = await openSignIn();
     http.failRequests(CODE_REQUEST, RATE_LIMITED);
     await submitEmail();
@@ -111,7 +111,7 @@ describe("a code request", () => {
 });
 
 describe("a code", () => {
-  it.each(["123456", "123 456"])(
+  test.each(["123456", "123 456"])(
     "%j signs in with no further press",
     async (text) => {
       const { session } = await openCodeStep();
@@ -122,7 +122,7 @@ describe("a code", () => {
     },
   );
 
-  it("is not sent while it is incomplete", async () => {
+  test("is not sent while it is incomplete", async () => {
     const { http } = await openCodeStep();
 
     await enterText("6-digit code", "12345");
@@ -130,7 +130,7 @@ describe("a code", () => {
     expect(http.listRequests(CODE_VERIFICATION)).toEqual([]);
   });
 
-  it("is refused and cleared when it is wrong", async () => {
+  test("is refused and cleared when it is wrong", async () => {
     await openCodeStep();
 
     await enterText("6-digit code", "000000");
@@ -139,7 +139,7 @@ describe("a code", () => {
     expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
   });
 
-  it("is refused after too many attempts", async () => {
+  test("is refused after too many attempts", async () => {
     const { http } = await openCodeStep();
     http.failRequests(CODE_VERIFICATION, {
       status: 429,
@@ -151,7 +151,7 @@ describe("a code", () => {
     expect(screen.getByText("Too many attempts")).toBeVisible();
   });
 
-  it("is kept for a retry when the server is unreachable", async () => {
+  test("is kept for a retry when the server is unreachable", async () => {
     const { http, session } = await openCodeStep();
     http.failRequests(CODE_VERIFICATION, "unreachable", { count: 1 });
     await enterText("6-digit code", FAKE_EMAIL_CODE);
@@ -161,7 +161,7 @@ describe("a code", () => {
     expect(session.store.getState().rider.email).toBe(FAKE_EMAIL);
   });
 
-  it("reports a keychain that cannot store the session", async () => {
+  test("reports a keychain that cannot store the session", async () => {
     const { services } = await openSignIn();
     jest
       .spyOn(services.secureStore, "setItem")
@@ -174,7 +174,7 @@ describe("a code", () => {
 });
 
 describe("resending", () => {
-  it("is disabled during the countdown", async () => {
+  test("is disabled during the countdown", async () => {
     await openCodeStep();
 
     await advanceTime(10_000);
@@ -184,7 +184,7 @@ describe("resending", () => {
     ).toBeDisabled();
   });
 
-  it("requests a code and restarts the countdown", async () => {
+  test("requests a code and restarts the countdown", async () => {
     const { http } = await openCodeStep();
     await advanceTime(45_000);
 
@@ -194,7 +194,7 @@ describe("resending", () => {
     expect(screen.getByText("Send a new code in 0:30")).toBeVisible();
   });
 
-  it("counts the time that timers were suspended", async () => {
+  test("counts the time that timers were suspended", async () => {
     await openCodeStep();
 
     jest.setSystemTime(Date.now() + 60_000);
@@ -218,7 +218,7 @@ describe("the keyboard", () => {
     resizeScrollView(800);
   }
 
-  it("replaces the footer without remounting the field", async () => {
+  test("replaces the footer without remounting the field", async () => {
     await openWithFullHeight();
     const input = screen.getByLabelText("E-mail address");
 
@@ -228,7 +228,7 @@ describe("the keyboard", () => {
     expect(input).toBeOnTheScreen();
   });
 
-  it("restores the footer when it closes", async () => {
+  test("restores the footer when it closes", async () => {
     await openWithFullHeight();
     resizeScrollView(400);
 

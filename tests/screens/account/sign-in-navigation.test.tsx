@@ -1,4 +1,4 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
@@ -10,10 +10,10 @@ import {
   pressControl,
   renderSignedIn,
   submitEmail,
-} from "../../support/account-steps";
-import { FAKE_EMAIL } from "../../support/fake-api";
-import { renderApp } from "../../support/render-app";
-import { pressAndroidBack } from "../../support/ride-screen-steps";
+} from "@/tests/support/account-steps";
+import { FAKE_EMAIL } from "@/tests/support/fake-api";
+import { renderApp } from "@/tests/support/render-app";
+import { pressAndroidBack } from "@/tests/support/ride-screen-steps";
 
 /** Launches for a guest whose account has already answered the first-ride questions. */
 async function renderGuest(url) {
@@ -24,7 +24,7 @@ async function renderGuest(url) {
 }
 
 describe("a guest who presses the Record tab", () => {
-  it("reaches Record after signing in", async () => {
+  test("reaches Record after signing in", async () => {
     await renderGuest("/learn");
     await pressControl("Record", "tab");
 
@@ -34,7 +34,7 @@ describe("a guest who presses the Record tab", () => {
     expect(router.canDismiss()).toBe(false);
   });
 
-  it.each(["Continue as guest", "Close"])(
+  test.each(["Continue as guest", "Close"])(
     "returns to the previous tab with %j",
     async (buttonName) => {
       await renderGuest("/learn");
@@ -46,7 +46,7 @@ describe("a guest who presses the Record tab", () => {
     },
   );
 
-  it("stays on the previous tab when sign-in completes after the screen was closed", async () => {
+  test("stays on the previous tab when sign-in completes after the screen was closed", async () => {
     const { services } = await renderGuest("/learn");
     const releaseResponses = services.http.holdResponses(
       "POST /auth/email/verify",
@@ -63,7 +63,7 @@ describe("a guest who presses the Record tab", () => {
 });
 
 describe("a guest who opens a link to Record", () => {
-  it("reaches Record after signing in", async () => {
+  test("reaches Record after signing in", async () => {
     await renderGuest("/record");
 
     await completeSignIn();
@@ -71,7 +71,7 @@ describe("a guest who opens a link to Record", () => {
     expect(screen).toHavePathname("/record");
   });
 
-  it("continues as a guest on Routes", async () => {
+  test("continues as a guest on Routes", async () => {
     await renderGuest("/record");
 
     await pressControl("Continue as guest");
@@ -80,7 +80,7 @@ describe("a guest who opens a link to Record", () => {
   });
 });
 
-it("returns to the screen that opened it", async () => {
+test("returns to the screen that opened it", async () => {
   await renderGuest("/profile");
   await pressControl("Sign in");
 
@@ -89,7 +89,7 @@ it("returns to the screen that opened it", async () => {
   expect(screen).toHavePathname("/profile");
 });
 
-it("closes at once for a rider who is already signed in", async () => {
+test("closes at once for a rider who is already signed in", async () => {
   await renderSignedIn({ url: "/sign-in" });
 
   expect(screen).toHavePathname("/");
@@ -103,7 +103,7 @@ describe("a rider whose session has expired", () => {
     return app;
   }
 
-  it("has their address filled in", async () => {
+  test("has their address filled in", async () => {
     await openSignInAfterExpiry();
 
     expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(
@@ -111,7 +111,7 @@ describe("a rider whose session has expired", () => {
     );
   });
 
-  it("syncs again after signing in", async () => {
+  test("syncs again after signing in", async () => {
     await openSignInAfterExpiry();
 
     await completeSignIn();
@@ -119,7 +119,7 @@ describe("a rider whose session has expired", () => {
     expect(screen.getByText("All rides backed up")).toBeVisible();
   });
 
-  it("cannot switch accounts during a ride", async () => {
+  test("cannot switch accounts during a ride", async () => {
     const { core } = await openSignInAfterExpiry();
     await act(() => core.recorder.startRide());
 
@@ -133,7 +133,7 @@ describe("a rider whose session has expired", () => {
 
 if (Platform.OS === "android") {
   describe("the back button", () => {
-    it("returns from Sign-in to the previous tab", async () => {
+    test("returns from Sign-in to the previous tab", async () => {
       await renderGuest("/learn");
       await pressControl("Record", "tab");
 
@@ -142,7 +142,7 @@ if (Platform.OS === "android") {
       expect(screen).toHavePathname("/learn");
     });
 
-    it("returns from the code to the address", async () => {
+    test("returns from the code to the address", async () => {
       await renderGuest("/learn");
       await pressControl("Record", "tab");
       await submitEmail();

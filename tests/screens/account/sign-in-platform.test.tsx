@@ -1,12 +1,11 @@
-import { expect, it, jest } from "@jest/globals";
+import { expect, jest, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
 import { FakePlatformSignIn } from "@/dev/fakes/fake-platform-sign-in";
-
-import { advanceTime, pressControl } from "../../support/account-steps";
-import { createFakeServices } from "../../support/create-fake-services";
-import { FAKE_EMAIL } from "../../support/fake-api";
-import { renderApp } from "../../support/render-app";
+import { advanceTime, pressControl } from "@/tests/support/account-steps";
+import { createFakeServices } from "@/tests/support/create-fake-services";
+import { FAKE_EMAIL } from "@/tests/support/fake-api";
+import { renderApp } from "@/tests/support/render-app";
 
 const BUTTON_LABEL = "Continue with Apple";
 const FAILURE_TITLE = "That sign-in didn’t work";
@@ -26,7 +25,7 @@ async function openSignIn(services) {
   return app;
 }
 
-it("signs in with the provider's token", async () => {
+test("signs in with the provider's token", async () => {
   const { core } = await openSignIn(createServices());
 
   await pressControl(BUTTON_LABEL);
@@ -34,7 +33,7 @@ it("signs in with the provider's token", async () => {
   expect(core.session.store.getState().rider.email).toBe(FAKE_EMAIL);
 });
 
-it.each([
+test.each([
   ["the server", { providers: ["google"] }],
   ["the build", { platformSignIn: null }],
 ])("hides a provider that %s has not configured", async (_, options) => {
@@ -43,7 +42,7 @@ it.each([
   expect(screen.queryByText(BUTTON_LABEL)).toBeNull();
 });
 
-it("shows the provider once the server becomes reachable", async () => {
+test("shows the provider once the server becomes reachable", async () => {
   const services = createServices();
   services.http.failRequests("GET /auth/methods", "unreachable", { count: 1 });
   await openSignIn(services);
@@ -53,7 +52,7 @@ it("shows the provider once the server becomes reachable", async () => {
   expect(screen.getByText(BUTTON_LABEL)).toBeVisible();
 });
 
-it("shows no error when the dialog is cancelled", async () => {
+test("shows no error when the dialog is cancelled", async () => {
   await openSignIn(
     createServices({ platformSignIn: new FakePlatformSignIn(null) }),
   );
@@ -64,7 +63,7 @@ it("shows no error when the dialog is cancelled", async () => {
   expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
 });
 
-it("reports a dialog that fails", async () => {
+test("reports a dialog that fails", async () => {
   const { services } = await openSignIn(createServices());
   jest
     .spyOn(services.platformSignIn, "requestCredential")
@@ -75,7 +74,7 @@ it("reports a dialog that fails", async () => {
   expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
 });
 
-it("reports a token that the server refuses", async () => {
+test("reports a token that the server refuses", async () => {
   const { services } = await openSignIn(createServices());
   services.http.failRequests("POST /auth/platform", {
     status: 401,

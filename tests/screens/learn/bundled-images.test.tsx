@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { afterEach, expect, it, jest } from "@jest/globals";
+import { afterEach, expect, jest, test } from "@jest/globals";
 import { render, screen } from "@testing-library/react-native";
 
 import { SvgDocument } from "@/components/ui/svg-document";
@@ -12,7 +12,7 @@ const NATIVE_SHAPE_PATTERN = /^RNSVG(Path|Rect|Circle|Ellipse|Text)$/;
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each(readdirSync(IMAGE_DIRECTORY))(
+test.each(readdirSync(IMAGE_DIRECTORY))(
   "react-native-svg creates every shape of %s",
   (fileName) => {
     const xml = readFileSync(join(IMAGE_DIRECTORY, fileName), "utf8");

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
@@ -6,12 +6,15 @@ import {
   advanceTime,
   pressControl,
   setOnline,
-} from "../../support/account-steps";
+} from "@/tests/support/account-steps";
 import {
   createCardFixture,
   createLessonFixture,
-} from "../../support/lesson-fixtures";
-import { createCourseServices, renderCourse } from "../../support/lesson-steps";
+} from "@/tests/support/lesson-fixtures";
+import {
+  createCourseServices,
+  renderCourse,
+} from "@/tests/support/lesson-steps";
 
 const WINDOW_WIDTH = 320;
 
@@ -49,7 +52,7 @@ async function openLink(url) {
 }
 
 describe("a lesson's cards", () => {
-  it("expose only the current card to screen readers", async () => {
+  test("expose only the current card to screen readers", async () => {
     await renderLesson();
 
     await pressControl("Next");
@@ -58,7 +61,7 @@ describe("a lesson's cards", () => {
     expect(screen.queryByText("Wear one.")).toBeNull();
   });
 
-  it("go back with the button", async () => {
+  test("go back with the button", async () => {
     await renderLesson();
     await pressControl("Next");
 
@@ -67,7 +70,7 @@ describe("a lesson's cards", () => {
     expect(screen.getByText("1 of 3")).toBeVisible();
   });
 
-  it("follow a swipe", async () => {
+  test("follow a swipe", async () => {
     await renderLesson();
 
     swipeToPage(1);
@@ -75,7 +78,7 @@ describe("a lesson's cards", () => {
     expect(screen.getByText("2 of 3")).toBeVisible();
   });
 
-  it("stay on the last card when it is dragged past the end", async () => {
+  test("stay on the last card when it is dragged past the end", async () => {
     await renderLesson();
 
     swipeToPage(2.6);
@@ -83,7 +86,7 @@ describe("a lesson's cards", () => {
     expect(screen.getByText("3 of 3")).toBeVisible();
   });
 
-  it("do not step back while Next animates", async () => {
+  test("do not step back while Next animates", async () => {
     await renderLesson();
     await pressControl("Next");
 
@@ -92,7 +95,7 @@ describe("a lesson's cards", () => {
     expect(screen.getByText("2 of 3")).toBeVisible();
   });
 
-  it("tell law from advice", async () => {
+  test("tell law from advice", async () => {
     await renderLesson();
     expect(screen.getByText("The law")).toBeVisible();
 
@@ -101,7 +104,7 @@ describe("a lesson's cards", () => {
     expect(screen.getByText("Advice")).toBeVisible();
   });
 
-  it("name the rules, the date of the facts and the disclaimer", async () => {
+  test("name the rules, the date of the facts and the disclaimer", async () => {
     await renderLesson();
 
     expect(screen.getByText(/^Lesson sources/)).toHaveTextContent(
@@ -109,7 +112,7 @@ describe("a lesson's cards", () => {
     );
   });
 
-  it("show the disclaimer alone if the lesson names no sources", async () => {
+  test("show the disclaimer alone if the lesson names no sources", async () => {
     await renderCourse("/lessons/lights");
 
     expect(
@@ -119,7 +122,7 @@ describe("a lesson's cards", () => {
 });
 
 describe("a link to a lesson that is not cached", () => {
-  it("leads to Learn if the server has no such lesson", async () => {
+  test("leads to Learn if the server has no such lesson", async () => {
     await renderCourse("/lessons/unknown");
     expect(screen.getByText("That lesson isn’t here")).toBeVisible();
 
@@ -128,7 +131,7 @@ describe("a link to a lesson that is not cached", () => {
     expect(screen).toHavePathname("/learn");
   });
 
-  it("opens a lesson that was published since the last refresh", async () => {
+  test("opens a lesson that was published since the last refresh", async () => {
     const { services } = await renderCourse("/learn");
     services.http.lessons = [createLessonFixture("Locks")];
 
@@ -137,7 +140,7 @@ describe("a link to a lesson that is not cached", () => {
     expect(screen.getByText("All about Locks.")).toBeVisible();
   });
 
-  it("does not call the lesson unknown while offline", async () => {
+  test("does not call the lesson unknown while offline", async () => {
     const { services } = await renderCourse("/learn");
     await setOnline(services, false);
 

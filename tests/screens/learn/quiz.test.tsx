@@ -1,19 +1,19 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
-import { pressControl } from "../../support/account-steps";
+import { pressControl } from "@/tests/support/account-steps";
 import {
   createLessonFixture,
   createQuestions,
-} from "../../support/lesson-fixtures";
+} from "@/tests/support/lesson-fixtures";
 import {
   answerQuestion,
   answerQuestions,
   publishContent,
   renderCourse,
-} from "../../support/lesson-steps";
+} from "@/tests/support/lesson-steps";
 
 async function startQuiz() {
   const app = await renderCourse("/learn");
@@ -27,13 +27,13 @@ function getOption(name) {
 }
 
 describe("a quiz", () => {
-  it("states how many correct answers pass", async () => {
+  test("states how many correct answers pass", async () => {
     await startQuiz();
 
     expect(screen.getByText("Get 4 of 5 right to pass")).toBeVisible();
   });
 
-  it("cannot check a new question before an option is selected", async () => {
+  test("cannot check a new question before an option is selected", async () => {
     await startQuiz();
     await answerQuestion("Right");
 
@@ -42,7 +42,7 @@ describe("a quiz", () => {
     expect(screen.getByRole("button", { name: "Check answer" })).toBeDisabled();
   });
 
-  it("grades the last option that was selected", async () => {
+  test("grades the last option that was selected", async () => {
     await startQuiz();
     await pressControl("Wrong", "radio");
 
@@ -51,7 +51,7 @@ describe("a quiz", () => {
     expect(screen.getByText("That’s right")).toBeVisible();
   });
 
-  it("marks an incorrect answer and the correct one in words", async () => {
+  test("marks an incorrect answer and the correct one in words", async () => {
     await startQuiz();
 
     await answerQuestion("Wrong");
@@ -60,7 +60,7 @@ describe("a quiz", () => {
     expect(getOption("Right, Correct answer")).not.toBeChecked();
   });
 
-  it("locks the options once the answer is checked", async () => {
+  test("locks the options once the answer is checked", async () => {
     await startQuiz();
 
     await answerQuestion("Wrong");
@@ -68,7 +68,7 @@ describe("a quiz", () => {
     expect(getOption("Right, Correct answer")).toBeDisabled();
   });
 
-  it("announces the feedback to screen readers", async () => {
+  test("announces the feedback to screen readers", async () => {
     await startQuiz();
 
     await answerQuestion("Wrong");
@@ -80,7 +80,7 @@ describe("a quiz", () => {
 });
 
 describe("leaving a quiz", () => {
-  it("needs no confirmation before the first answer", async () => {
+  test("needs no confirmation before the first answer", async () => {
     await startQuiz();
 
     await pressControl("Close lesson");
@@ -88,7 +88,7 @@ describe("leaving a quiz", () => {
     expect(screen).toHavePathname("/learn");
   });
 
-  it("asks before the system's back action discards answers", async () => {
+  test("asks before the system's back action discards answers", async () => {
     await startQuiz();
     await answerQuestion("Right");
 
@@ -97,7 +97,7 @@ describe("leaving a quiz", () => {
     expect(screen.getByText("Leave the quiz?")).toBeOnTheScreen();
   });
 
-  it("keeps the answers of a rider who stays", async () => {
+  test("keeps the answers of a rider who stays", async () => {
     await startQuiz();
     await answerQuestion("Right");
     await pressControl("Close lesson");
@@ -107,7 +107,7 @@ describe("leaving a quiz", () => {
     expect(getOption("Right, Correct answer")).toBeChecked();
   });
 
-  it("leaves the lesson incomplete", async () => {
+  test("leaves the lesson incomplete", async () => {
     await startQuiz();
     await answerQuestion("Right");
     await pressControl("Close lesson");
@@ -124,7 +124,7 @@ describe("a lesson that changes during its quiz", () => {
     questions: createQuestions(1, { prompt: "New question", correct_index: 0 }),
   });
 
-  it.each([
+  test.each([
     ["edited", { lessons: [EDITED_LESSON] }],
     ["archived with its topic", { lessons: [], topics: [] }],
   ])("is graded as it was shown when it is %s", async (_, content) => {
@@ -137,7 +137,7 @@ describe("a lesson that changes during its quiz", () => {
     expect(screen.getByLabelText("4 of 5 correct")).toBeVisible();
   });
 
-  it("shows the edit when it is opened again", async () => {
+  test("shows the edit when it is opened again", async () => {
     await publishContent(await startQuiz(), { lessons: [EDITED_LESSON] });
     await pressControl("Close lesson");
 

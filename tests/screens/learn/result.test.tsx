@@ -1,19 +1,19 @@
-import { describe, expect, it, jest } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
 import {
   completeSignIn,
   pressControl,
   setOnline,
-} from "../../support/account-steps";
-import { FIRST_LESSON } from "../../support/badge-fixtures";
+} from "@/tests/support/account-steps";
+import { FIRST_LESSON } from "@/tests/support/badge-fixtures";
 import {
   createCourseServices,
   answerQuestions,
   recordPasses,
   renderCourse,
   takeQuiz,
-} from "../../support/lesson-steps";
+} from "@/tests/support/lesson-steps";
 
 async function openLesson(options = {}) {
   const app = await renderCourse("/learn", options);
@@ -26,7 +26,7 @@ function getServerScore({ services }) {
 }
 
 describe("a passed quiz", () => {
-  it("shows the score and the pass mark", async () => {
+  test("shows the score and the pass mark", async () => {
     await openLesson();
 
     await takeQuiz(5);
@@ -34,7 +34,7 @@ describe("a passed quiz", () => {
     expect(screen.getByText("You scored 100% · Pass mark 80%")).toBeVisible();
   });
 
-  it("reaches the server", async () => {
+  test("reaches the server", async () => {
     const app = await openLesson();
 
     await takeQuiz(4);
@@ -42,7 +42,7 @@ describe("a passed quiz", () => {
     expect(getServerScore(app)).toBe(80);
   });
 
-  it("opens the next lesson at its first card", async () => {
+  test("opens the next lesson at its first card", async () => {
     await openLesson();
     await takeQuiz(4);
 
@@ -51,7 +51,7 @@ describe("a passed quiz", () => {
     expect(screen.getByText("All about Lights.")).toBeVisible();
   });
 
-  it("offers no next lesson at the end of the course", async () => {
+  test("offers no next lesson at the end of the course", async () => {
     await recordPasses(await openLesson(), ["lights", "lanes", "signals"]);
 
     await takeQuiz(5);
@@ -59,7 +59,7 @@ describe("a passed quiz", () => {
     expect(screen.queryByRole("button", { name: "Next lesson" })).toBeNull();
   });
 
-  it("celebrates a new badge on the result only", async () => {
+  test("celebrates a new badge on the result only", async () => {
     await openLesson({
       services: createCourseServices({ badges: [FIRST_LESSON] }),
     });
@@ -71,7 +71,7 @@ describe("a passed quiz", () => {
     expect(screen.queryByText("First lesson")).toBeNull();
   });
 
-  it("says that it waits on the phone while offline", async () => {
+  test("says that it waits on the phone while offline", async () => {
     const { services } = await openLesson();
     await setOnline(services, false);
 
@@ -82,7 +82,7 @@ describe("a passed quiz", () => {
 });
 
 describe("a failed quiz", () => {
-  it("does not complete the lesson", async () => {
+  test("does not complete the lesson", async () => {
     await openLesson();
     await takeQuiz(3);
 
@@ -91,7 +91,7 @@ describe("a failed quiz", () => {
     expect(screen.getByLabelText("Helmets, Up next")).toBeVisible();
   });
 
-  it("explains only the missed questions", async () => {
+  test("explains only the missed questions", async () => {
     await openLesson();
 
     await takeQuiz(3);
@@ -103,7 +103,7 @@ describe("a failed quiz", () => {
     ]);
   });
 
-  it("is graded afresh on a retry", async () => {
+  test("is graded afresh on a retry", async () => {
     const app = await openLesson();
     await takeQuiz(3);
 
@@ -113,7 +113,7 @@ describe("a failed quiz", () => {
     expect(getServerScore(app)).toBe(100);
   });
 
-  it("leads back to the cards", async () => {
+  test("leads back to the cards", async () => {
     await openLesson();
     await takeQuiz(0);
 
@@ -122,7 +122,7 @@ describe("a failed quiz", () => {
     expect(screen.getByText("All about Helmets.")).toBeVisible();
   });
 
-  it("does not undo an earlier pass", async () => {
+  test("does not undo an earlier pass", async () => {
     const app = await openLesson();
     await recordPasses(app, ["helmets"]);
 
@@ -141,7 +141,7 @@ describe("a guest's pass", () => {
     return app;
   }
 
-  it("is kept if they sign in from the result", async () => {
+  test("is kept if they sign in from the result", async () => {
     const app = await passAndOpenSignIn();
 
     await completeSignIn();
@@ -149,7 +149,7 @@ describe("a guest's pass", () => {
     expect(getServerScore(app)).toBe(80);
   });
 
-  it("shows its badge on the result after sign-in", async () => {
+  test("shows its badge on the result after sign-in", async () => {
     await passAndOpenSignIn();
 
     await completeSignIn();
@@ -158,7 +158,7 @@ describe("a guest's pass", () => {
     expect(screen.getByText("First lesson")).toBeVisible();
   });
 
-  it("still offers sign-in after they cancel it", async () => {
+  test("still offers sign-in after they cancel it", async () => {
     await passAndOpenSignIn();
 
     await pressControl("Continue as guest");
@@ -177,13 +177,13 @@ describe("a pass that cannot be stored", () => {
     return { ...app, setItemSpy };
   }
 
-  it("shows the failure", async () => {
+  test("shows the failure", async () => {
     await passWithFullStorage();
 
     expect(screen.getByText("We couldn’t save your result")).toBeVisible();
   });
 
-  it("is saved on a retry", async () => {
+  test("is saved on a retry", async () => {
     const app = await passWithFullStorage();
     app.setItemSpy.mockRestore();
 
@@ -192,7 +192,7 @@ describe("a pass that cannot be stored", () => {
     expect(getServerScore(app)).toBe(100);
   });
 
-  it("asks before it is discarded", async () => {
+  test("asks before it is discarded", async () => {
     await passWithFullStorage();
 
     await pressControl("Close lesson");

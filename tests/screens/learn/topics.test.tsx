@@ -1,36 +1,36 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
 import {
   pressControl,
   pullToRefresh,
   setOnline,
-} from "../../support/account-steps";
+} from "@/tests/support/account-steps";
 import {
   createLessonFixture,
   createTopicFixture,
   LESSONS,
   TOPICS,
-} from "../../support/lesson-fixtures";
+} from "@/tests/support/lesson-fixtures";
 import {
   createCourseServices,
   recordPasses,
   renderCourse,
-} from "../../support/lesson-steps";
+} from "@/tests/support/lesson-steps";
 
 function queryButton(name) {
   return screen.queryByRole("button", { name });
 }
 
 describe("Learn", () => {
-  it("expands only the topic of the next lesson", async () => {
+  test("expands only the topic of the next lesson", async () => {
     await renderCourse("/learn");
 
     expect(queryButton("Helmets, Up next")).toBeVisible();
     expect(queryButton(/^Lanes/)).toBeNull();
   });
 
-  it("opens a lesson of another topic", async () => {
+  test("opens a lesson of another topic", async () => {
     await renderCourse("/learn");
 
     await pressControl("Roads, 2 lessons · 2 min");
@@ -39,7 +39,7 @@ describe("Learn", () => {
     expect(screen).toHavePathname("/lessons/signals");
   });
 
-  it("collapses an expanded topic", async () => {
+  test("collapses an expanded topic", async () => {
     await renderCourse("/learn");
 
     await pressControl(/^Gear, /);
@@ -47,14 +47,14 @@ describe("Learn", () => {
     expect(queryButton("Helmets, Up next")).toBeNull();
   });
 
-  it("ticks a completed lesson", async () => {
+  test("ticks a completed lesson", async () => {
     await recordPasses(await renderCourse("/learn"), ["helmets"]);
 
     expect(queryButton("Helmets, Done")).toBeVisible();
     expect(queryButton("Gear, 1 of 2 done")).toBeVisible();
   });
 
-  it("continues after the last completed lesson", async () => {
+  test("continues after the last completed lesson", async () => {
     await recordPasses(await renderCourse("/learn"), ["lanes"]);
 
     await pressControl("Continue: Signals, 1 of 4 lessons done");
@@ -62,7 +62,7 @@ describe("Learn", () => {
     expect(screen).toHavePathname("/lessons/signals");
   });
 
-  it("says when the whole course is complete", async () => {
+  test("says when the whole course is complete", async () => {
     const lessonIds = LESSONS.map(({ id }) => id);
 
     await recordPasses(await renderCourse("/learn"), lessonIds);
@@ -70,7 +70,7 @@ describe("Learn", () => {
     expect(screen.getByText("Course complete")).toBeVisible();
   });
 
-  it("shows a topic with no lessons as coming soon", async () => {
+  test("shows a topic with no lessons as coming soon", async () => {
     const topics = [...TOPICS, createTopicFixture("Touring")];
 
     await renderCourse("/learn", {
@@ -80,7 +80,7 @@ describe("Learn", () => {
     expect(screen.getByText("Lessons coming soon")).toBeVisible();
   });
 
-  it("shows a new lesson after a pull to refresh", async () => {
+  test("shows a new lesson after a pull to refresh", async () => {
     const { services } = await renderCourse("/learn");
     services.http.lessons = [...LESSONS, createLessonFixture("Locks")];
 
@@ -89,7 +89,7 @@ describe("Learn", () => {
     expect(queryButton("Locks, 1 min")).toBeVisible();
   });
 
-  it("keeps the lessons when a refresh fails", async () => {
+  test("keeps the lessons when a refresh fails", async () => {
     const { services } = await renderCourse("/learn");
     services.http.failRequests("GET /lessons", "unreachable");
 
@@ -108,20 +108,20 @@ describe("Learn on the first launch", () => {
     return services;
   }
 
-  it("shows that the lessons are loading", async () => {
+  test("shows that the lessons are loading", async () => {
     await launchGuest(({ http }) => http.holdResponses("GET /lessons"));
 
     expect(screen.getByText("Loading lessons")).toBeVisible();
   });
 
-  it("offers a retry with no connection", async () => {
+  test("offers a retry with no connection", async () => {
     await launchGuest(({ connectivity }) => connectivity.setValue(false));
 
     expect(screen.getByText("You're offline")).toBeVisible();
     expect(queryButton("Try again")).toBeEnabled();
   });
 
-  it("loads the lessons by itself when the connection returns", async () => {
+  test("loads the lessons by itself when the connection returns", async () => {
     const services = await launchGuest(({ connectivity }) =>
       connectivity.setValue(false),
     );
@@ -131,7 +131,7 @@ describe("Learn on the first launch", () => {
     expect(queryButton("Helmets, Up next")).toBeVisible();
   });
 
-  it("loads the lessons on a retry after a server error", async () => {
+  test("loads the lessons on a retry after a server error", async () => {
     await launchGuest(({ http }) =>
       http.failRequests(
         "GET /topics",
@@ -146,7 +146,7 @@ describe("Learn on the first launch", () => {
     expect(queryButton("Helmets, Up next")).toBeVisible();
   });
 
-  it("says so if the server has no lessons", async () => {
+  test("says so if the server has no lessons", async () => {
     await launchGuest(({ http }) => (http.lessons = []));
 
     expect(screen.getByText("Lessons are on their way")).toBeVisible();

@@ -1,15 +1,14 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
 import { offsetByMeters } from "@/lib/geo/coordinates";
-
-import { pressControl, setOnline } from "../../support/account-steps";
-import { advanceClock, RIDE_ORIGIN } from "../../support/fix-fixtures";
+import { pressControl, setOnline } from "@/tests/support/account-steps";
+import { advanceClock, RIDE_ORIGIN } from "@/tests/support/fix-fixtures";
 import {
   createNorthboundOption,
   renderRide,
   rideMeters,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 function renderGuidedRide(meters) {
   return renderRide({ meters, hasRoute: true });
@@ -22,13 +21,13 @@ async function renderOffRoute() {
   return app;
 }
 
-it("directs a rider who has not joined the route to it", async () => {
+test("directs a rider who has not joined the route to it", async () => {
   await renderGuidedRide(0);
 
   expect(screen.getByText("Head to the route")).toBeVisible();
 });
 
-it("shows the next turn and the distance to it", async () => {
+test("shows the next turn and the distance to it", async () => {
   await renderGuidedRide(820);
 
   expect(screen.getByText("180 m")).toBeVisible();
@@ -36,14 +35,14 @@ it("shows the next turn and the distance to it", async () => {
   expect(screen.getByText("Park Street")).toBeVisible();
 });
 
-it("shows the distance and time left", async () => {
+test("shows the distance and time left", async () => {
   await renderGuidedRide(500);
 
   expect(screen.getByText("2.5 km to go")).toBeVisible();
   expect(screen.getByText("About 10 min")).toBeVisible();
 });
 
-it("speaks no turn once muted", async () => {
+test("speaks no turn once muted", async () => {
   const app = await renderGuidedRide(0);
 
   await pressControl("Mute directions");
@@ -52,7 +51,7 @@ it("speaks no turn once muted", async () => {
   expect(app.services.speech.spokenTexts).toEqual([]);
 });
 
-it("speaks turns again once unmuted", async () => {
+test("speaks turns again once unmuted", async () => {
   const app = await renderGuidedRide(0);
   await pressControl("Mute directions");
 
@@ -63,14 +62,14 @@ it("speaks turns again once unmuted", async () => {
 });
 
 describe("off the route", () => {
-  it("replaces the turn with an alert", async () => {
+  test("replaces the turn with an alert", async () => {
     await renderOffRoute();
 
     expect(screen.getByText("Off the route")).toBeVisible();
     expect(screen.queryByText("Turn right")).toBeNull();
   });
 
-  it("attaches a new route on Reroute", async () => {
+  test("attaches a new route on Reroute", async () => {
     const { services, core } = await renderOffRoute();
     services.http.routes = [createNorthboundOption({ id: "rerouted" })];
 
@@ -80,7 +79,7 @@ describe("off the route", () => {
     expect(route.option.id).toBe("rerouted");
   });
 
-  it("shows that a reroute is loading", async () => {
+  test("shows that a reroute is loading", async () => {
     const { services } = await renderOffRoute();
     services.http.holdResponses("GET /routes");
 
@@ -89,7 +88,7 @@ describe("off the route", () => {
     expect(screen.getByText("Finding a new route…")).toBeVisible();
   });
 
-  it("reports a failed reroute and offers another", async () => {
+  test("reports a failed reroute and offers another", async () => {
     const { services } = await renderOffRoute();
     services.http.failRequests("GET /routes", "unreachable");
 
@@ -99,7 +98,7 @@ describe("off the route", () => {
     expect(screen.getByRole("button", { name: "Reroute" })).toBeEnabled();
   });
 
-  it("offers no reroute while offline", async () => {
+  test("offers no reroute while offline", async () => {
     const { services } = await renderOffRoute();
 
     await setOnline(services, false);
@@ -108,7 +107,7 @@ describe("off the route", () => {
     expect(screen.queryByRole("button", { name: "Reroute" })).toBeNull();
   });
 
-  it("keeps recording after Remove route", async () => {
+  test("keeps recording after Remove route", async () => {
     const { services } = await renderOffRoute();
 
     await pressControl("Remove route");
@@ -118,7 +117,7 @@ describe("off the route", () => {
   });
 });
 
-it("offers to finish on arrival", async () => {
+test("offers to finish on arrival", async () => {
   await renderGuidedRide(3000);
   expect(screen.getByText("You’ve arrived")).toBeVisible();
 

@@ -1,15 +1,15 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
-import { advanceTime, pressControl } from "../../support/account-steps";
+import { advanceTime, pressControl } from "@/tests/support/account-steps";
 import {
   changePermission,
   renderRecord,
   renderRide,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 describe("before the first request", () => {
-  it("discloses the use of location and does not ask by itself", async () => {
+  test("discloses the use of location and does not ask by itself", async () => {
     const { services } = await renderRecord({ permission: "not-asked" });
 
     expect(screen.getByText(/precise location to map your ride/)).toBeVisible();
@@ -19,7 +19,7 @@ describe("before the first request", () => {
     expect(services.location.requestCount).toBe(0);
   });
 
-  it("enables Start once the rider grants permission", async () => {
+  test("enables Start once the rider grants permission", async () => {
     await renderRecord({ permission: "not-asked" });
 
     await pressControl("Continue");
@@ -27,7 +27,7 @@ describe("before the first request", () => {
     expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
   });
 
-  it("leaves for Routes without asking on Not now", async () => {
+  test("leaves for Routes without asking on Not now", async () => {
     const { services } = await renderRecord({ permission: "not-asked" });
 
     await pressControl("Not now");
@@ -44,14 +44,14 @@ describe("a rider who has not seen the disclosure", () => {
     return app;
   }
 
-  it("sees it on Start, before anything is recorded", async () => {
+  test("sees it on Start, before anything is recorded", async () => {
     const { services } = await pressFirstStart();
 
     expect(screen.getByText(/goes to our server/)).toBeVisible();
     expect(services.location.isTracking).toBe(false);
   });
 
-  it.each([
+  test.each([
     ["Continue", true],
     ["Not now", false],
   ])("presses %s, and tracking is %s", async (buttonName, expected) => {
@@ -62,7 +62,7 @@ describe("a rider who has not seen the disclosure", () => {
     expect(services.location.isTracking).toBe(expected);
   });
 
-  it("sees it only once if they grant location on Record", async () => {
+  test("sees it only once if they grant location on Record", async () => {
     const { services } = await renderRecord({
       permission: "not-asked",
       hasAcceptedDisclosure: false,
@@ -80,14 +80,14 @@ describe.each([
   ["approximate", "Precise location is off", "app"],
   ["switched-off", "Location is switched off", "location"],
 ])("with permission %s", (permission, expectedStatus, expectedPage) => {
-  it("explains why Start is disabled", async () => {
+  test("explains why Start is disabled", async () => {
     await renderRecord({ permission });
 
     expect(screen.getByText(expectedStatus)).toBeVisible();
     expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
   });
 
-  it("opens the settings page that fixes it", async () => {
+  test("opens the settings page that fixes it", async () => {
     const { services } = await renderRecord({ permission });
 
     await pressControl("Open Settings");
@@ -95,7 +95,7 @@ describe.each([
     expect(services.systemSettings.openedPages).toEqual([expectedPage]);
   });
 
-  it("warns during a ride and keeps the dashboard", async () => {
+  test("warns during a ride and keeps the dashboard", async () => {
     const app = await renderRide();
 
     await changePermission(app, permission);
@@ -105,7 +105,7 @@ describe.each([
   });
 });
 
-it("enables Start on return from Settings", async () => {
+test("enables Start on return from Settings", async () => {
   const app = await renderRecord({ permission: "denied" });
 
   await changePermission(app, "always");
@@ -113,7 +113,7 @@ it("enables Start on return from Settings", async () => {
   expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
 });
 
-it("enables Start when quick settings switch location on", async () => {
+test("enables Start when quick settings switch location on", async () => {
   const { services } = await renderRecord({ permission: "switched-off" });
 
   services.location.setPermission("always");
@@ -125,14 +125,14 @@ it("enables Start when quick settings switch location on", async () => {
 describe("with permission while-using", () => {
   const WARNING = "Recording may stop in the background";
 
-  it("warns and allows Start", async () => {
+  test("warns and allows Start", async () => {
     await renderRecord({ permission: "while-using" });
 
     expect(screen.getByText(WARNING)).toBeVisible();
     expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
   });
 
-  it("shows the disclosure before the background request", async () => {
+  test("shows the disclosure before the background request", async () => {
     const { services } = await renderRecord({ permission: "while-using" });
 
     await pressControl("Allow always");
@@ -141,7 +141,7 @@ describe("with permission while-using", () => {
     expect(services.location.requestCount).toBe(0);
   });
 
-  it("removes the warning once the rider allows always", async () => {
+  test("removes the warning once the rider allows always", async () => {
     await renderRecord({ permission: "while-using" });
 
     await pressControl("Allow always");

@@ -1,7 +1,7 @@
-import { expect, it } from "@jest/globals";
+import { expect, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
-import { advanceTime, pressControl } from "../../support/account-steps";
+import { advanceTime, pressControl } from "@/tests/support/account-steps";
 import {
   attachRoute,
   getMapProps,
@@ -9,17 +9,17 @@ import {
   relaunchApp,
   renderRecord,
   renderSummary,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 const MOUNT_LAW = /By NSW law, your phone must be in a mount/;
 
-it("reports that it is finding GPS before the first fix", async () => {
+test("reports that it is finding GPS before the first fix", async () => {
   await renderRecord();
 
   expect(screen.getByText("Finding GPS…")).toBeVisible();
 });
 
-it.each([
+test.each([
   [5, "GPS good"],
   [80, "GPS weak"],
 ])("describes an accuracy of %i m as %j", async (accuracyMeters, expected) => {
@@ -31,7 +31,7 @@ it.each([
   expect(screen.getByText(`±${accuracyMeters} m`)).toBeVisible();
 });
 
-it("offers Settings after 30 s with no fix", async () => {
+test("offers Settings after 30 s with no fix", async () => {
   await renderRecord();
 
   await advanceTime(30_000);
@@ -40,7 +40,7 @@ it("offers Settings after 30 s with no fix", async () => {
   expect(screen.getByRole("button", { name: "Open Settings" })).toBeVisible();
 });
 
-it("describes the attached route and fits the map to it", async () => {
+test("describes the attached route and fits the map to it", async () => {
   await attachRoute(await renderRecord());
 
   expect(screen.getByText("To Luna Park")).toBeVisible();
@@ -48,7 +48,7 @@ it("describes the attached route and fits the map to it", async () => {
   expect(getMapProps().camera.kind).toBe("bounds");
 });
 
-it("removes the attached route", async () => {
+test("removes the attached route", async () => {
   await attachRoute(await renderRecord());
 
   await pressControl("Remove route");
@@ -57,7 +57,7 @@ it("removes the attached route", async () => {
   expect(getMapProps().lines).toEqual([]);
 });
 
-it("reports a failed start, and starts on Try again", async () => {
+test("reports a failed start, and starts on Try again", async () => {
   const { services } = await renderRecord();
   services.location.startError = new Error("Foreground service refused");
   await pressControl("Start");
@@ -69,13 +69,13 @@ it("reports a failed start, and starts on Try again", async () => {
   expect(screen.getByRole("button", { name: "Pause" })).toBeVisible();
 });
 
-it("states the phone-mount law before the first ride", async () => {
+test("states the phone-mount law before the first ride", async () => {
   await renderRecord();
 
   expect(screen.getByText(MOUNT_LAW)).toBeVisible();
 });
 
-it("does not repeat an acknowledged phone-mount law after a relaunch", async () => {
+test("does not repeat an acknowledged phone-mount law after a relaunch", async () => {
   const app = await renderRecord();
   await pressControl("Got it");
 
@@ -85,7 +85,7 @@ it("does not repeat an acknowledged phone-mount law after a relaunch", async () 
   expect(screen.queryByText(MOUNT_LAW)).toBeNull();
 });
 
-it("does not repeat the phone-mount law before the second ride", async () => {
+test("does not repeat the phone-mount law before the second ride", async () => {
   await renderSummary();
 
   await pressControl("Discard");

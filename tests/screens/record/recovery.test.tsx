@@ -1,14 +1,14 @@
-import { expect, it } from "@jest/globals";
+import { expect, test } from "@jest/globals";
 import { screen } from "expo-router/testing-library";
 
-import { enterText, pressControl } from "../../support/account-steps";
+import { enterText, pressControl } from "@/tests/support/account-steps";
 import {
   relaunchApp,
   renderRide,
   renderSummary,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
-it("prompts with the distance and route of an unfinished ride", async () => {
+test("prompts with the distance and route of an unfinished ride", async () => {
   await relaunchApp(await renderRide({ meters: 1000, hasRoute: true }));
 
   expect(screen.getByText("You have an unfinished ride")).toBeVisible();
@@ -16,7 +16,7 @@ it("prompts with the distance and route of an unfinished ride", async () => {
   expect(screen.getByText("To Luna Park")).toBeVisible();
 });
 
-it("restarts tracking and opens Record on Resume", async () => {
+test("restarts tracking and opens Record on Resume", async () => {
   const { services } = await relaunchApp(await renderRide());
 
   await pressControl("Resume");
@@ -25,7 +25,7 @@ it("restarts tracking and opens Record on Resume", async () => {
   expect(services.location.isTracking).toBe(true);
 });
 
-it("opens Ride Summary on Finish", async () => {
+test("opens Ride Summary on Finish", async () => {
   await relaunchApp(await renderRide({ meters: 1000 }));
 
   await pressControl("Finish");
@@ -34,7 +34,7 @@ it("opens Ride Summary on Finish", async () => {
   expect(screen.getByLabelText("Distance 1.0 km")).toBeVisible();
 });
 
-it("keeps the ride reachable after the prompt is closed", async () => {
+test("keeps the ride reachable after the prompt is closed", async () => {
   await relaunchApp(await renderRide());
 
   await pressControl("Close");
@@ -44,7 +44,7 @@ it("keeps the ride reachable after the prompt is closed", async () => {
   expect(screen.getByRole("button", { name: "Finish" })).toBeVisible();
 });
 
-it("asks again for a one-time permission that expired with the process", async () => {
+test("asks again for a one-time permission that expired with the process", async () => {
   const { services } = await relaunchApp(await renderRide(), "not-asked");
   await pressControl("Resume");
 
@@ -53,7 +53,7 @@ it("asks again for a one-time permission that expired with the process", async (
   expect(services.location.isTracking).toBe(true);
 });
 
-it("reopens Ride Summary with the edited title", async () => {
+test("reopens Ride Summary with the edited title", async () => {
   const app = await renderSummary();
   await enterText("Ride title", "Coffee run");
 
@@ -63,7 +63,7 @@ it("reopens Ride Summary with the edited title", async () => {
   expect(screen.getByDisplayValue("Coffee run")).toBeVisible();
 });
 
-it("launches normally after the ride is saved", async () => {
+test("launches normally after the ride is saved", async () => {
   const app = await renderSummary();
   await pressControl("Save ride");
 

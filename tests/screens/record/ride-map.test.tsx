@@ -1,21 +1,20 @@
-import { describe, expect, it, jest } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { calculateDistanceMeters } from "@/lib/geo/coordinates";
-
 import {
   advanceTime,
   pressControl,
   renderSignedIn,
-} from "../../support/account-steps";
-import { createFakeServices } from "../../support/create-fake-services";
-import { RIDE_ORIGIN } from "../../support/fix-fixtures";
+} from "@/tests/support/account-steps";
+import { createFakeServices } from "@/tests/support/create-fake-services";
+import { RIDE_ORIGIN } from "@/tests/support/fix-fixtures";
 import {
   attachRoute,
   getMapProps,
   renderRide,
   rideMeters,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 function measureFromOrigin(point) {
   return Math.round(calculateDistanceMeters(RIDE_ORIGIN, point));
@@ -26,7 +25,7 @@ function panMap() {
 }
 
 describe("drawing", () => {
-  it("redraws the figures and not the map when the clock ticks", async () => {
+  test("redraws the figures and not the map when the clock ticks", async () => {
     const MapView = jest.fn(() => null);
     const services = createFakeServices({ MapView });
     const app = await renderSignedIn({ url: "/record", services });
@@ -43,7 +42,7 @@ describe("drawing", () => {
     expect(MapView).not.toHaveBeenCalled();
   });
 
-  it("draws the track over the passed part, over the whole route", async () => {
+  test("draws the track over the passed part, over the whole route", async () => {
     await renderRide({ meters: 500, hasRoute: true });
 
     const { lines, theme } = getMapProps();
@@ -58,7 +57,7 @@ describe("drawing", () => {
     ]);
   });
 
-  it("changes only a short part of the route for each fix", async () => {
+  test("changes only a short part of the route for each fix", async () => {
     const app = await renderRide({ meters: 2500, hasRoute: true });
     const previousPointLists = getMapProps().lines.map(({ points }) => points);
 
@@ -74,7 +73,7 @@ describe("drawing", () => {
 });
 
 describe("the camera", () => {
-  it("follows the rider with north up", async () => {
+  test("follows the rider with north up", async () => {
     await renderRide({ meters: 500 });
 
     const { center, headingDegrees } = getMapProps().camera;
@@ -83,7 +82,7 @@ describe("the camera", () => {
     expect(headingDegrees).toBeUndefined();
   });
 
-  it("turns with the rider in heading-up mode", async () => {
+  test("turns with the rider in heading-up mode", async () => {
     await renderRide();
 
     await pressControl("Turn the map with me");
@@ -91,7 +90,7 @@ describe("the camera", () => {
     expect(getMapProps().camera.headingDegrees).toBeCloseTo(0);
   });
 
-  it("stops following after a pan", async () => {
+  test("stops following after a pan", async () => {
     const app = await renderRide();
 
     panMap();
@@ -100,7 +99,7 @@ describe("the camera", () => {
     expect(getMapProps().camera).toBeNull();
   });
 
-  it("follows again on Recentre", async () => {
+  test("follows again on Recentre", async () => {
     await renderRide({ meters: 500 });
     panMap();
 
@@ -109,7 +108,7 @@ describe("the camera", () => {
     expect(measureFromOrigin(getMapProps().camera.center)).toBe(500);
   });
 
-  it("follows a moving rider again 10 s after the last pan", async () => {
+  test("follows a moving rider again 10 s after the last pan", async () => {
     await renderRide();
     panMap();
     await advanceTime(6000);
@@ -121,7 +120,7 @@ describe("the camera", () => {
     expect(getMapProps().camera).not.toBeNull();
   });
 
-  it("stays where a paused rider moved it", async () => {
+  test("stays where a paused rider moved it", async () => {
     await renderRide();
     await pressControl("Pause");
 

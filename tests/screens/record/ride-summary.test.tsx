@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, Platform } from "react-native";
@@ -9,20 +9,20 @@ import {
   pressControl,
   renderSignedIn,
   setOnline,
-} from "../../support/account-steps";
-import { createBadgeFixture } from "../../support/badge-fixtures";
+} from "@/tests/support/account-steps";
+import { createBadgeFixture } from "@/tests/support/badge-fixtures";
 import {
   fillStorage,
   pressAndroidBack,
   renderSummary,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 function listSavedTitles({ rider }) {
   return rider.rides.store.getState().summaries.map(({ title }) => title);
 }
 
 describe("figures", () => {
-  it("shows those of 12 km at 18 km/h and 70 kg", async () => {
+  test("shows those of 12 km at 18 km/h and 70 kg", async () => {
     await renderSummary({ meters: 12_000 });
 
     expect(screen.getByLabelText("Distance 12.0 km")).toBeVisible();
@@ -32,7 +32,7 @@ describe("figures", () => {
     expect(screen.getByLabelText("CO₂ saved 2.04 kg")).toBeVisible();
   });
 
-  it("labels calories an estimate without a weight, and says why", async () => {
+  test("labels calories an estimate without a weight, and says why", async () => {
     await renderSummary({ profile: { weight_kg: null } });
     expect(screen.getByText("estimate")).toBeVisible();
 
@@ -41,7 +41,7 @@ describe("figures", () => {
     expect(screen.getByText(/we assumed 70 kg/)).toBeVisible();
   });
 
-  it("uses a weight that the rider adds before saving", async () => {
+  test("uses a weight that the rider adds before saving", async () => {
     const profile = { weight_kg: null };
     const { rider } = await renderSummary({ meters: 12_000, profile });
     await pressControl("About this estimate");
@@ -53,7 +53,7 @@ describe("figures", () => {
     expect(screen.getByLabelText("Calories 408 kcal")).toBeVisible();
   });
 
-  it("explains the CO₂ assumption", async () => {
+  test("explains the CO₂ assumption", async () => {
     await renderSummary();
 
     await pressControl("About CO₂ saved");
@@ -61,7 +61,7 @@ describe("figures", () => {
     expect(screen.getByText(/car trip.*170 g of CO₂/)).toBeVisible();
   });
 
-  it("previews a badge without awarding it", async () => {
+  test("previews a badge without awarding it", async () => {
     const { services, core, rider } = await renderSummary();
 
     services.http.badges = [createBadgeFixture("First ride", "ride_count", 1)];
@@ -74,7 +74,7 @@ describe("figures", () => {
 });
 
 describe("Save", () => {
-  it("stores the ride with its edited title and opens History", async () => {
+  test("stores the ride with its edited title and opens History", async () => {
     const app = await renderSummary();
 
     await enterText("Ride title", "  Coffee   run ");
@@ -84,7 +84,7 @@ describe("Save", () => {
     expect(screen).toHavePathname("/history");
   });
 
-  it("runs once for a double tap", async () => {
+  test("runs once for a double tap", async () => {
     const { rider } = await renderSummary();
     const saveSpy = jest.spyOn(rider.rides, "saveRide");
     const button = screen.getByRole("button", { name: "Save ride" });
@@ -97,7 +97,7 @@ describe("Save", () => {
     expect(screen).toHavePathname("/history");
   });
 
-  it("is not triggered by the keyboard's Done key", async () => {
+  test("is not triggered by the keyboard's Done key", async () => {
     const app = await renderSummary();
 
     fireEvent(screen.getByLabelText("Ride title"), "submitEditing");
@@ -106,7 +106,7 @@ describe("Save", () => {
     expect(listSavedTitles(app)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ["blank", " ", "Give your ride a title."],
     ["too long", "a".repeat(61), "Keep the title to 60 characters or fewer."],
   ])("refuses a title that is %s", async (_, title, expectedMessage) => {
@@ -119,7 +119,7 @@ describe("Save", () => {
     expect(listSavedTitles(app)).toEqual([]);
   });
 
-  it("announces an invalid title to screen readers", async () => {
+  test("announces an invalid title to screen readers", async () => {
     await renderSummary();
 
     await enterText("Ride title", " ");
@@ -130,7 +130,7 @@ describe("Save", () => {
     );
   });
 
-  it.each([0, 100])("is disabled for a ride of %i m", async (meters) => {
+  test.each([0, 100])("is disabled for a ride of %i m", async (meters) => {
     await renderSummary({ meters });
 
     expect(screen.getByText("Too short to save")).toBeVisible();
@@ -147,7 +147,7 @@ describe("a failed save", () => {
     return { ...app, freeStorage };
   }
 
-  it("is reported, and the ride and title stay", async () => {
+  test("is reported, and the ride and title stay", async () => {
     await renderFailedSave();
 
     expect(screen.getByText("Couldn’t save to this phone")).toBeVisible();
@@ -155,7 +155,7 @@ describe("a failed save", () => {
     expect(screen.getByDisplayValue("Coffee run")).toBeVisible();
   });
 
-  it("succeeds when repeated with free storage", async () => {
+  test("succeeds when repeated with free storage", async () => {
     const app = await renderFailedSave();
     app.freeStorage();
 
@@ -164,7 +164,7 @@ describe("a failed save", () => {
     expect(listSavedTitles(app)).toEqual(["Coffee run"]);
   });
 
-  it("can be uploaded from memory", async () => {
+  test("can be uploaded from memory", async () => {
     const { services } = await renderFailedSave();
 
     await pressControl("Upload now");
@@ -173,7 +173,7 @@ describe("a failed save", () => {
     expect(screen).toHavePathname("/history");
   });
 
-  it("stays open if the upload fails too", async () => {
+  test("stays open if the upload fails too", async () => {
     const { services } = await renderFailedSave();
     await setOnline(services, false);
 
@@ -185,7 +185,7 @@ describe("a failed save", () => {
 });
 
 describe("leaving", () => {
-  it("keeps the ride if Discard is cancelled", async () => {
+  test("keeps the ride if Discard is cancelled", async () => {
     const { core } = await renderSummary();
 
     await pressControl("Discard");
@@ -195,7 +195,7 @@ describe("leaving", () => {
     expect(core.recorder.store.getState().draft).not.toBeNull();
   });
 
-  it("returns to Start with nothing saved once Discard is confirmed", async () => {
+  test("returns to Start with nothing saved once Discard is confirmed", async () => {
     const app = await renderSummary();
 
     await pressControl("Discard");
@@ -205,7 +205,7 @@ describe("leaving", () => {
     expect(listSavedTitles(app)).toEqual([]);
   });
 
-  it("reopens if navigation closes it with the ride unsaved", async () => {
+  test("reopens if navigation closes it with the ride unsaved", async () => {
     await renderSummary();
 
     act(() => router.back());
@@ -214,14 +214,14 @@ describe("leaving", () => {
     expect(screen).toHavePathname("/ride-summary");
   });
 
-  it("closes if a link opens it with no finished ride", async () => {
+  test("closes if a link opens it with no finished ride", async () => {
     await renderSignedIn({ url: "/ride-summary" });
 
     expect(screen).toHavePathname("/");
   });
 
   if (Platform.OS === "ios") {
-    it("disables the swipe back", async () => {
+    test("disables the swipe back", async () => {
       await renderSummary();
 
       const nativeScreen = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
@@ -231,7 +231,7 @@ describe("leaving", () => {
   }
 
   if (Platform.OS === "android") {
-    it("asks before the back button discards the ride", async () => {
+    test("asks before the back button discards the ride", async () => {
       const { core } = await renderSummary();
 
       await pressAndroidBack();

@@ -1,7 +1,7 @@
-import { describe, expect, it } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { act, screen } from "expo-router/testing-library";
 
-import { advanceTime, pressControl } from "../../support/account-steps";
+import { advanceTime, pressControl } from "@/tests/support/account-steps";
 import {
   fillStorage,
   playFixes,
@@ -9,10 +9,10 @@ import {
   renderRide,
   renderSummary,
   rideMeters,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 describe("the dashboard", () => {
-  it("shows time, distance, speed and average speed", async () => {
+  test("shows time, distance, speed and average speed", async () => {
     await renderRide({ meters: 3000 });
 
     expect(screen.getByLabelText("Time 10:00")).toBeVisible();
@@ -21,20 +21,20 @@ describe("the dashboard", () => {
     expect(screen.getByLabelText("Avg speed 18.0 km/h")).toBeVisible();
   });
 
-  it("uses the rider's units", async () => {
+  test("uses the rider's units", async () => {
     await renderRide({ meters: 3000, profile: { units: "mi" } });
 
     expect(screen.getByLabelText("Distance 1.9 mi")).toBeVisible();
     expect(screen.getByLabelText("Speed 11.2 mph")).toBeVisible();
   });
 
-  it("shows no speed before the first fix", async () => {
+  test("shows no speed before the first fix", async () => {
     await renderRide({ meters: 0 });
 
     expect(screen.getByLabelText("Speed not known")).toBeVisible();
   });
 
-  it("stops the clock during a manual pause", async () => {
+  test("stops the clock during a manual pause", async () => {
     await renderRide({ meters: 300 });
 
     await pressControl("Pause");
@@ -44,7 +44,7 @@ describe("the dashboard", () => {
     expect(screen.getByLabelText("Time 1:00")).toBeVisible();
   });
 
-  it("counts distance again after Resume", async () => {
+  test("counts distance again after Resume", async () => {
     const app = await renderRide({ meters: 300 });
     await pressControl("Pause");
 
@@ -54,7 +54,7 @@ describe("the dashboard", () => {
     expect(screen.getByLabelText("Distance 0.6 km")).toBeVisible();
   });
 
-  it("renders background fixes only on return to the foreground", async () => {
+  test("renders background fixes only on return to the foreground", async () => {
     const app = await renderRide({ meters: 1000 });
     act(() => app.services.lifecycle.setValue(false));
 
@@ -65,7 +65,7 @@ describe("the dashboard", () => {
     expect(screen.getByLabelText("Distance 1.5 km")).toBeVisible();
   });
 
-  it("shows an auto-pause", async () => {
+  test("shows an auto-pause", async () => {
     const app = await renderRide();
     const { lat, lon } = app.core.recorder.store.getState().position;
 
@@ -76,7 +76,7 @@ describe("the dashboard", () => {
 });
 
 describe("warnings", () => {
-  it("reports a weak signal with a way to Settings", async () => {
+  test("reports a weak signal with a way to Settings", async () => {
     const app = await renderRide();
 
     await playFixes(app, 12, { accuracyMeters: 2000 });
@@ -85,7 +85,7 @@ describe("warnings", () => {
     expect(screen.getByRole("button", { name: "Open Settings" })).toBeVisible();
   });
 
-  it("reports a lost signal with a way to Settings", async () => {
+  test("reports a lost signal with a way to Settings", async () => {
     const { services } = await renderRide();
     await advanceTime(31_000);
 
@@ -95,7 +95,7 @@ describe("warnings", () => {
     expect(services.systemSettings.openedPages).toEqual(["app"]);
   });
 
-  it("clears the warning when the signal returns", async () => {
+  test("clears the warning when the signal returns", async () => {
     const app = await renderRide();
     await advanceTime(31_000);
 
@@ -104,7 +104,7 @@ describe("warnings", () => {
     expect(screen.queryByText("No GPS signal")).toBeNull();
   });
 
-  it("reports updates that fail to restart on Resume", async () => {
+  test("reports updates that fail to restart on Resume", async () => {
     const { services } = await renderRide();
     await pressControl("Pause");
     services.location.startError = new Error("Foreground service refused");
@@ -114,7 +114,7 @@ describe("warnings", () => {
     expect(screen.getByText("Recording didn’t start")).toBeVisible();
   });
 
-  it("reports full storage and keeps counting", async () => {
+  test("reports full storage and keeps counting", async () => {
     const app = await renderRide({ meters: 1000 });
     fillStorage(app);
 
@@ -124,7 +124,7 @@ describe("warnings", () => {
     expect(screen.getByLabelText("Distance 1.5 km")).toBeVisible();
   });
 
-  it("keeps an acknowledged storage warning off the map", async () => {
+  test("keeps an acknowledged storage warning off the map", async () => {
     const app = await renderRide();
     fillStorage(app);
     await rideMeters(app, 100);
@@ -137,7 +137,7 @@ describe("warnings", () => {
 });
 
 describe("keep-awake", () => {
-  it.each([
+  test.each([
     [false, "before Start", renderRecord],
     [true, "during a ride", renderRide],
     [false, "after Finish", renderSummary],
@@ -149,7 +149,7 @@ describe("keep-awake", () => {
 });
 
 describe("Finish", () => {
-  it("keeps recording if the rider cancels", async () => {
+  test("keeps recording if the rider cancels", async () => {
     const { services } = await renderRide();
 
     await pressControl("Finish");
@@ -159,7 +159,7 @@ describe("Finish", () => {
     expect(services.location.isTracking).toBe(true);
   });
 
-  it("warns that a short ride cannot be saved", async () => {
+  test("warns that a short ride cannot be saved", async () => {
     await renderRide({ meters: 100 });
 
     await pressControl("Finish");
@@ -169,7 +169,7 @@ describe("Finish", () => {
     ).toBeVisible();
   });
 
-  it("opens Ride Summary once confirmed", async () => {
+  test("opens Ride Summary once confirmed", async () => {
     await renderSummary();
 
     expect(screen).toHavePathname("/ride-summary");
@@ -177,7 +177,7 @@ describe("Finish", () => {
 });
 
 describe("the ride bar on other tabs", () => {
-  it("shows the ride's time and distance", async () => {
+  test("shows the ride's time and distance", async () => {
     await renderRide({ meters: 3000 });
 
     await pressControl("Awards", "tab");
@@ -185,7 +185,7 @@ describe("the ride bar on other tabs", () => {
     expect(screen.getByText("10:00 · 3.0 km")).toBeVisible();
   });
 
-  it("leads back to Record", async () => {
+  test("leads back to Record", async () => {
     await renderRide();
     await pressControl("Awards", "tab");
 
@@ -194,7 +194,7 @@ describe("the ride bar on other tabs", () => {
     expect(screen).toHavePathname("/record");
   });
 
-  it("shows a warning in place of the status", async () => {
+  test("shows a warning in place of the status", async () => {
     await renderRide();
     await pressControl("Awards", "tab");
 
@@ -203,7 +203,7 @@ describe("the ride bar on other tabs", () => {
     expect(screen.getByLabelText(/^No GPS signal\./)).toBeVisible();
   });
 
-  it("is absent without a ride", async () => {
+  test("is absent without a ride", async () => {
     await renderRecord();
 
     await pressControl("Awards", "tab");

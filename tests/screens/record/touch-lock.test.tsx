@@ -1,15 +1,15 @@
-import { expect, it } from "@jest/globals";
+import { expect, test } from "@jest/globals";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
-import { advanceTime, pressControl } from "../../support/account-steps";
+import { advanceTime, pressControl } from "@/tests/support/account-steps";
 import {
   getMapProps,
   pressAndroidBack,
   renderRide,
   rideMeters,
-} from "../../support/ride-screen-steps";
+} from "@/tests/support/ride-screen-steps";
 
 async function renderLockedRide() {
   const app = await renderRide({ meters: 500, hasRoute: true });
@@ -21,7 +21,7 @@ function queryUnlockButton() {
   return screen.queryByRole("button", { name: "Unlock screen" });
 }
 
-it("leaves Unlock as the only control, even with a warning showing", async () => {
+test("leaves Unlock as the only control, even with a warning showing", async () => {
   await renderLockedRide();
 
   await advanceTime(31_000);
@@ -31,7 +31,7 @@ it("leaves Unlock as the only control, even with a warning showing", async () =>
   expect(screen.queryAllByRole("tab")).toHaveLength(0);
 });
 
-it("keeps the figures, the turn and the map current", async () => {
+test("keeps the figures, the turn and the map current", async () => {
   const app = await renderLockedRide();
   const previousCamera = getMapProps().camera;
 
@@ -42,7 +42,7 @@ it("keeps the figures, the turn and the map current", async () => {
   expect(getMapProps().camera).not.toEqual(previousCamera);
 });
 
-it("stays locked after a short touch", async () => {
+test("stays locked after a short touch", async () => {
   await renderLockedRide();
 
   fireEvent(queryUnlockButton(), "pressIn");
@@ -53,7 +53,7 @@ it("stays locked after a short touch", async () => {
   expect(queryUnlockButton()).toBeVisible();
 });
 
-it("restores the controls and the tabs after a hold", async () => {
+test("restores the controls and the tabs after a hold", async () => {
   await renderLockedRide();
 
   fireEvent(queryUnlockButton(), "pressIn");
@@ -63,7 +63,7 @@ it("restores the controls and the tabs after a hold", async () => {
   expect(screen.getAllByRole("tab")).toHaveLength(5);
 });
 
-it.each(["accessibilityTap", "accessibilityAction"])(
+test.each(["accessibilityTap", "accessibilityAction"])(
   "unlocks with no hold on a screen reader's %s",
   async (eventName) => {
     await renderLockedRide();
@@ -74,7 +74,7 @@ it.each(["accessibilityTap", "accessibilityAction"])(
   },
 );
 
-it("unlocks when a link opens another tab", async () => {
+test("unlocks when a link opens another tab", async () => {
   await renderLockedRide();
 
   act(() => router.navigate("/awards"));
@@ -84,7 +84,7 @@ it("unlocks when a link opens another tab", async () => {
 });
 
 if (Platform.OS === "android") {
-  it("ignores the back button", async () => {
+  test("ignores the back button", async () => {
     await renderLockedRide();
 
     await pressAndroidBack();
@@ -92,7 +92,7 @@ if (Platform.OS === "android") {
     expect(screen).toHavePathname("/record");
   });
 
-  it("lets the back button leave an unlocked ride, which keeps recording", async () => {
+  test("lets the back button leave an unlocked ride, which keeps recording", async () => {
     const { services } = await renderRide();
 
     await pressAndroidBack();
