@@ -223,6 +223,9 @@ BEGIN
     -- A saved file can start with a byte order mark, and pasted text with a line break.
     svg := ltrim(convert_from(NEW.data, 'UTF8'), E'\uFEFF \t\r\n');
     NEW.data := convert_to(svg, 'UTF8');
+    -- The app ignores style sheets, and would draw the styled shapes in black.
+    PERFORM content_rules.require(svg !~ '<style[\s>]', subject,
+      'a <style> element is not supported; export with presentation attributes');
     PERFORM content_rules.require(xml_is_well_formed_document(svg), subject,
       'data is not well-formed XML');
     PERFORM content_rules.require(svg !~* 'href\s*=\s*["''](?!#|data[:])', subject,

@@ -187,6 +187,11 @@ def test_svg_with_invalid_path_data_is_rejected(session, element):
         insert_image(session, data=create_svg(element))
 
 
+def test_svg_with_a_style_sheet_is_rejected(session):
+    with expect_rejection("image bell.svg: a <style> element is not supported"):
+        insert_image(session, data=create_svg("<style>path { fill: red }</style>"))
+
+
 @pytest.mark.parametrize(
     "element",
     [
