@@ -63,7 +63,12 @@ export default defineConfig<{ previewDevice: object }>({
     },
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
+    {
+      name: "e2e",
+      testDir: "e2e",
+      testIgnore: ["benchmarks/**", "screenshots/**"],
+    },
+    { name: "benchmark", testDir: "e2e/benchmarks", fullyParallel: false },
     ...screenshotProjects.map(({ name, use }) => ({
       name,
       testDir: "e2e/screenshots",
