@@ -4,29 +4,32 @@ import { API_URL } from "./preview-network";
 
 const POLL_INTERVAL_MS = 2000;
 
-/** Polls a dev endpoint. Returns null while the server is unreachable or has no result. */
-function useDevEndpoint<Body>(path: string): Body | null {
-  const [body, setBody] = useState<Body | null>(null);
+interface ServerStatus {
+  has_road_network: boolean;
+  latest_mail: { email: string; code: string } | null;
+}
+
+/** Polls the dev server. Returns null while it is unreachable. */
+function useServerStatus(): ServerStatus | null {
+  const [status, setStatus] = useState<ServerStatus | null>(null);
 
   useEffect(() => {
-    function fetchBody(): void {
-      fetch(`${API_URL}${path}`)
-        .then((response) => (response.status === 200 ? response.json() : null))
-        .then(setBody, () => setBody(null));
+    function fetchStatus(): void {
+      fetch(`${API_URL}/dev/status`)
+        .then((response) => response.json())
+        .then(setStatus, () => setStatus(null));
     }
-    fetchBody();
-    const intervalId = setInterval(fetchBody, POLL_INTERVAL_MS);
+    fetchStatus();
+    const intervalId = setInterval(fetchStatus, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [path]);
+  }, []);
 
-  return body;
+  return status;
 }
 
 export function ServerControls(): ReactNode {
-  const status = useDevEndpoint<{ has_road_network: boolean }>("/dev/status");
-  const latestMail = useDevEndpoint<{ email: string; code: string }>(
-    "/dev/mail/latest",
-  );
+  const status = useServerStatus();
+  const latestMail = status?.latest_mail;
 
   return (
     <>

@@ -23,7 +23,7 @@ from dev.sample_rider.seed import seed_sample_rider
 from dev.settings import DevSettings
 from wattleway.app import create_app
 from wattleway.core.database import create_database_engine
-from wattleway.core.logs import create_log_config
+from wattleway.core.logs import access_logger, create_log_config
 from wattleway.core.migrations import upgrade_database
 from wattleway.core.settings import load_settings
 from wattleway.database_setup import migrate_and_seed
@@ -98,13 +98,16 @@ def run_dev_server(
     settings = load_settings(DevSettings)
     prepare_database(settings.database_url, should_reset=should_reset)
     build_missing_map_data(settings)
+    log_config = create_log_config(logging.Formatter)
+    # The preview's polling, tiles and images would hide sign-in codes and errors in the terminal.
+    log_config["loggers"][access_logger.name] = {"level": "WARNING"}
     uvicorn.run(
         create_dev_app(settings, has_sample_rider=True),
         host=host,
         port=port,
         proxy_headers=False,
         access_log=False,
-        log_config=create_log_config(logging.Formatter),
+        log_config=log_config,
     )
 
 

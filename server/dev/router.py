@@ -45,8 +45,12 @@ router = APIRouter(
 
 
 @router.get("/status")
-def get_status(state: DevStateDep) -> dict[str, bool]:
-    return {"has_road_network": state.has_road_network, "has_basemap": state.basemap_path.is_file()}
+def get_status(state: DevStateDep) -> dict[str, bool | SentMessage | None]:
+    return {
+        "has_road_network": state.has_road_network,
+        "has_basemap": state.basemap_path.is_file(),
+        "latest_mail": state.mail_sender.find_latest_message(""),
+    }
 
 
 @router.get("/mail/latest")
