@@ -60,8 +60,8 @@ test("a new user finds a route to Parramatta, rides it and saves it", async ({
 });
 
 for (const [city, destination] of [
-  ["Newcastle", "Merewether Beach"],
-  ["Wagga Wagga", "Wagga Wagga Botanic Gardens"],
+  ["Newcastle", "Merewether"],
+  ["Wagga Wagga", "Kooringal"],
 ]) {
   test(`a rider finds a route within ${city}, rides it and saves it`, async ({
     page,
