@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 
 import { concurrently } from "concurrently";
 import { lanNetworkSync } from "lan-network";
+import treeKill from "tree-kill";
 
 import { EXPO_ENVIRONMENT } from "./expo-environment";
 
@@ -50,7 +51,12 @@ const { result } = concurrently(
       },
     },
   ],
-  { killOthersOn: ["failure", "success"], prefixColors: ["auto"] },
+  {
+    // Ctrl-C already sends each process SIGINT, and a second one aborts the server's shutdown.
+    kill: (pid) => treeKill(pid, "SIGTERM"),
+    killOthersOn: ["failure", "success"],
+    prefixColors: ["auto"],
+  },
 );
 
 result.catch(() => {
