@@ -3,7 +3,6 @@ import { parseArgs } from "node:util";
 
 import { concurrently } from "concurrently";
 import { lanNetworkSync } from "lan-network";
-import treeKill from "tree-kill";
 
 import { EXPO_ENVIRONMENT } from "./expo-environment";
 
@@ -52,8 +51,6 @@ const { result } = concurrently(
     },
   ],
   {
-    // Ctrl-C already sends each process SIGINT, and a second one aborts the server's shutdown.
-    kill: (pid) => treeKill(pid, "SIGTERM"),
     killOthersOn: ["failure", "success"],
     prefixColors: ["auto"],
   },

@@ -5,6 +5,7 @@ import logging
 import signal
 import sys
 from datetime import UTC, datetime
+from types import FrameType
 from typing import Annotated
 
 import psycopg
@@ -45,6 +46,13 @@ To use another server, set DATABASE_URL in server/.env, such as
 ResetOption = Annotated[
     bool, typer.Option("--reset-database", help="Delete all rows except the place index first.")
 ]
+
+
+class DevServer(uvicorn.Server):
+    """Ctrl-C in `npm run dev` delivers SIGINT twice, and Uvicorn's handler aborts on the second."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def prepare_database(database_url: str, *, should_reset: bool = False) -> None:
@@ -91,7 +99,7 @@ def run_dev_server(
     host: str = "127.0.0.1", port: int = 8000, should_reset: ResetOption = False
 ) -> None:
     """Serve the API with fake mail and test logins."""
-    # Uvicorn shuts down first, then raises the signal again for these handlers.
+    # These handlers apply until the server starts, such as during the map build.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: sys.exit(0))
 
@@ -101,7 +109,7 @@ def run_dev_server(
     log_config = create_log_config(logging.Formatter)
     # The preview's polling, tiles and images would hide sign-in codes and errors in the terminal.
     log_config["loggers"][access_logger.name] = {"level": "WARNING"}
-    uvicorn.run(
+    config = uvicorn.Config(
         create_dev_app(settings, has_sample_rider=True),
         host=host,
         port=port,
@@ -109,6 +117,7 @@ def run_dev_server(
         access_log=False,
         log_config=log_config,
     )
+    DevServer(config).run()
 
 
 if __name__ == "__main__":
