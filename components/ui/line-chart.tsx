@@ -79,9 +79,7 @@ export function LineChart({
     <View accessible role="img" aria-label={description} style={styles.chart}>
       <View style={styles.yAxis}>
         {ticks.map((tick) => (
-          <AppText key={tick} variant="unit" color="muted">
-            {formatYLabel(tick)}
-          </AppText>
+          <AxisLabel key={tick} text={formatYLabel(tick)} />
         ))}
       </View>
       <View
@@ -113,15 +111,19 @@ export function LineChart({
           />
         </Svg>
         <View style={styles.xAxis}>
-          <AppText variant="unit" color="muted">
-            {startLabel}
-          </AppText>
-          <AppText variant="unit" color="muted">
-            {endLabel}
-          </AppText>
+          <AxisLabel text={startLabel} />
+          <AxisLabel text={endLabel} />
         </View>
       </View>
     </View>
+  );
+}
+
+function AxisLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="unit" color="muted">
+      {text}
+    </AppText>
   );
 }
 
