@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { CompletionStatus } from "@/components/ui/completion-status";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -73,15 +74,11 @@ interface StatusRowProps {
 function StatusRow({ status, isReached }: StatusRowProps): ReactNode {
   return (
     <View style={styles.statusRow}>
-      {isReached && <Icon name="check-circle" size={16} color="accent" />}
-      <AppText
-        variant="secondary"
-        weight={isReached ? "bold" : "medium"}
-        color={isReached ? "accent" : "muted"}
+      <CompletionStatus
+        text={status}
+        isComplete={isReached}
         style={styles.status}
-      >
-        {status}
-      </AppText>
+      />
       <Icon name="pencil" size={16} color="accent" />
     </View>
   );

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { CompletionStatus } from "@/components/ui/completion-status";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ServerImage } from "@/components/ui/server-image";
@@ -40,15 +40,11 @@ export function TopicSummary({
           {topic.title}
         </AppText>
         <View style={styles.status}>
-          {isComplete && <Icon name="check-circle" size={16} color="accent" />}
-          <AppText
-            variant="secondary"
-            weight={isComplete ? "bold" : "medium"}
-            color={isComplete ? "accent" : "muted"}
+          <CompletionStatus
+            text={statusText}
+            isComplete={isComplete}
             style={styles.statusText}
-          >
-            {statusText}
-          </AppText>
+          />
         </View>
         {lessonCount > 0 && (
           <ProgressBar
